@@ -1,0 +1,84 @@
+import javascript from "@eslint/js"
+import { defineConfig, globalIgnores } from "eslint/config"
+import reactHooks from "eslint-plugin-react-hooks"
+import importSort from "eslint-plugin-simple-import-sort"
+import globals from "globals"
+import typescript from "typescript-eslint"
+
+const testFiles = ["**/__tests__/**", "**/testing/**", "e2e/**"]
+
+/** Production code reaches other directories only through `@matula/domain`. */
+function restrictImports(files, forbiddenPackages) {
+  const patterns = [
+    {
+      regex: "^(\\.\\./)+(app|server|domain|dev|e2e|benchmarks)/",
+      message: "Cross a workspace boundary only through @matula/domain.",
+    },
+    {
+      regex: "(^|/)testing/",
+      message: "Production code must not import test support.",
+    },
+    { group: forbiddenPackages },
+  ]
+  return {
+    files,
+    ignores: testFiles,
+    rules: { "no-restricted-imports": ["error", { patterns }] },
+  }
+}
+
+export default defineConfig(
+  globalIgnores(["**/dist/", "app/android/", "**/test-results/"]),
+  javascript.configs.recommended,
+  {
+    plugins: { "import-sort": importSort },
+    rules: {
+      curly: "error",
+      eqeqeq: "error",
+      "no-nested-ternary": "error",
+      "import-sort/imports": "error",
+    },
+  },
+  { files: ["**/*.js"], languageOptions: { globals: globals.node } },
+  {
+    files: ["**/*.{ts,tsx,mts}"],
+    extends: [typescript.configs.recommended],
+    languageOptions: {
+      parserOptions: {
+        project: ["tsconfig.json", "app/tsconfig.json"],
+        tsconfigRootDir: import.meta.dirname,
+      },
+    },
+    rules: {
+      "@typescript-eslint/await-thenable": "error",
+      "@typescript-eslint/explicit-function-return-type": [
+        "error",
+        { allowExpressions: true },
+      ],
+      "@typescript-eslint/no-empty-object-type": [
+        "error",
+        { allowInterfaces: "with-single-extends" },
+      ],
+      "@typescript-eslint/no-floating-promises": "error",
+      "@typescript-eslint/no-non-null-assertion": "error",
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { argsIgnorePattern: "^_" },
+      ],
+    },
+  },
+  {
+    files: testFiles,
+    rules: { "@typescript-eslint/explicit-function-return-type": "off" },
+  },
+  {
+    files: ["app/src/**", "dev/app/**"],
+    extends: [reactHooks.configs.flat.recommended],
+  },
+  restrictImports(["domain/src/**"], ["@matula/*", "node:*"]),
+  restrictImports(["server/src/**"], ["@matula/app"]),
+  restrictImports(
+    ["app/src/**", "app/web/**", "app/index.js"],
+    ["@matula/server", "node:*"]
+  )
+)
