@@ -1,0 +1,20 @@
+import { expect, it } from "vitest"
+
+import { matchesSearchTerms, splitSearchTerms, toSearchKey } from "../search"
+
+const searchKey = toSearchKey("João Batista Ramos 00298")
+
+it.each(["joao", "JOÃO", "0298", " ramos  joão "])(
+  "matches João Batista Ramos, 00298 with %j",
+  (searchText) => {
+    const searchTerms = splitSearchTerms(searchText)
+
+    expect(matchesSearchTerms(searchKey, searchTerms)).toBe(true)
+  }
+)
+
+it("does not match when one term is absent", () => {
+  const searchTerms = splitSearchTerms("joao souza")
+
+  expect(matchesSearchTerms(searchKey, searchTerms)).toBe(false)
+})
