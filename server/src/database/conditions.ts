@@ -1,0 +1,39 @@
+import { splitSearchTerms } from "@matula/domain/text/search"
+import { type Expression, expressionBuilder, sql, type SqlBool } from "kysely"
+
+import type { Tables } from "./tables"
+
+export type Condition = Expression<SqlBool>
+
+/** A column qualified by its table, such as "orders.frontId". */
+export type ColumnName = {
+  [Table in keyof Tables]: `${Table}.${keyof Tables[Table] & string}`
+}[keyof Tables]
+
+/** Matches any of `values`. An omitted filter matches every row. */
+export function matchAny(
+  column: ColumnName,
+  values: readonly unknown[] | undefined
+): Condition {
+  if (values?.length === 1) {
+    // Unlike ANY, equality lets PostgreSQL 15 read an index in sort order.
+    return matchEqual(column, values[0])
+  }
+  return values ? sql`${sql.ref(column)} = ANY(${values})` : sql`TRUE`
+}
+
+/** Matches `value`. An omitted filter matches every row. */
+export function matchEqual(column: ColumnName, value: unknown): Condition {
+  return value === undefined ? sql`TRUE` : sql`${sql.ref(column)} = ${value}`
+}
+
+/** Matches a search key column that contains every term of `searchText`. */
+export function matchSearchText(
+  column: ColumnName,
+  searchText: string | undefined
+): Condition {
+  const termConditions = splitSearchTerms(searchText ?? "").map(
+    (term) => sql<SqlBool>`strpos(${sql.ref(column)}, ${term}) > 0`
+  )
+  return expressionBuilder().and(termConditions)
+}

@@ -1,0 +1,54 @@
+import { type Kysely, sql } from "kysely"
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await sql`
+    CREATE FUNCTION refuse_history_change() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      RAISE '% on % is not allowed: history is immutable', TG_OP, TG_TABLE_NAME;
+    END $$;
+
+    CREATE TRIGGER refuse_removal BEFORE DELETE OR TRUNCATE ON orders
+      EXECUTE FUNCTION refuse_history_change();
+    CREATE TRIGGER refuse_removal BEFORE DELETE OR TRUNCATE ON order_people
+      EXECUTE FUNCTION refuse_history_change();
+    CREATE TRIGGER refuse_removal BEFORE DELETE OR TRUNCATE ON status_events
+      EXECUTE FUNCTION refuse_history_change();
+    CREATE TRIGGER refuse_removal BEFORE DELETE OR TRUNCATE ON audit_entries
+      EXECUTE FUNCTION refuse_history_change();
+
+    CREATE TRIGGER refuse_update BEFORE UPDATE ON status_events
+      EXECUTE FUNCTION refuse_history_change();
+    CREATE TRIGGER refuse_update BEFORE UPDATE ON audit_entries
+      EXECUTE FUNCTION refuse_history_change();
+
+    -- Only the columns that follow the order's status may change.
+    CREATE TRIGGER refuse_update BEFORE UPDATE ON orders FOR EACH ROW
+      WHEN (
+        to_jsonb(OLD) - 'status' - 'ready_delay_minutes'
+          <> to_jsonb(NEW) - 'status' - 'ready_delay_minutes'
+      )
+      EXECUTE FUNCTION refuse_history_change();
+    CREATE TRIGGER refuse_update BEFORE UPDATE ON order_people FOR EACH ROW
+      WHEN (to_jsonb(OLD) - 'is_released' <> to_jsonb(NEW) - 'is_released')
+      EXECUTE FUNCTION refuse_history_change();
+
+    -- Each included meal has one portion per person, so the frozen quantities
+    -- fix the number of people.
+    CREATE FUNCTION refuse_added_people() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      IF EXISTS (
+        SELECT FROM (SELECT DISTINCT order_id FROM added_people) AS added
+        JOIN orders ON orders.id = added.order_id
+        WHERE greatest(coffee_qty, lunch_qty, dinner_qty)
+          < (SELECT count(*) FROM order_people WHERE order_id = added.order_id)
+      ) THEN
+        RAISE 'INSERT on order_people of a complete order is not allowed: history is immutable';
+      END IF;
+      RETURN NULL;
+    END $$;
+
+    CREATE TRIGGER refuse_added_people AFTER INSERT ON order_people
+      REFERENCING NEW TABLE AS added_people
+      EXECUTE FUNCTION refuse_added_people();
+  `.execute(db)
+}
