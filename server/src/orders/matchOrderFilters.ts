@@ -1,0 +1,62 @@
+import type { ListFilters } from "@matula/domain/api/lists"
+import type { OrderQuery } from "@matula/domain/orders/schemas"
+import { STATUSES_BEFORE_READY } from "@matula/domain/orders/status"
+import { toLocalDateTime } from "@matula/domain/time/localTime"
+import { expressionBuilder, sql } from "kysely"
+
+import { type Condition, matchAny } from "../database/conditions"
+import type { Tables } from "../database/tables"
+import { hasRatingExpression } from "./selectOrders"
+
+const eb = expressionBuilder<Tables, "orders">()
+
+/** The SQL form of `isOverdue`. */
+export function matchOverdueOrders(now: Date): Condition {
+  const { date, time } = toLocalDateTime(now)
+  return eb.and([
+    matchAny("orders.status", STATUSES_BEFORE_READY),
+    sql<boolean>`(orders.service_date, orders.requested_time) < (${date}, ${time})`,
+  ])
+}
+
+export function matchOrdersOfEmployees(employeeIds: string[]): Condition {
+  return eb.exists(
+    eb
+      .selectFrom("orderPeople")
+      .whereRef("orderPeople.orderId", "=", "orders.id")
+      .where(matchAny("orderPeople.employeeId", employeeIds))
+  )
+}
+
+/** The scope applies `companyId`, and `matchOrderSearch` applies `searchText`. */
+export function matchOrderFilters(
+  filters: Omit<ListFilters<OrderQuery>, "companyId" | "searchText">,
+  now: Date
+): Condition {
+  const conditions = [
+    matchAny("orders.frontId", filters.frontId),
+    matchAny("orders.teamId", filters.teamId),
+    matchAny("orders.supplierId", filters.supplierId),
+    matchAny("orders.createdBy", filters.createdBy),
+    matchAny("orders.status", filters.status),
+    matchAny("orders.type", filters.type),
+    matchAny("orders.orderNumber", filters.orderNumber),
+  ]
+  if (filters.startDate) {
+    conditions.push(eb("orders.serviceDate", ">=", filters.startDate))
+  }
+  if (filters.endDate) {
+    conditions.push(eb("orders.serviceDate", "<=", filters.endDate))
+  }
+  if (filters.employeeId) {
+    conditions.push(matchOrdersOfEmployees(filters.employeeId))
+  }
+  if (filters.isOverdue !== undefined) {
+    const isOverdue = matchOverdueOrders(now)
+    conditions.push(filters.isOverdue ? isOverdue : eb.not(isOverdue))
+  }
+  if (filters.hasRating !== undefined) {
+    conditions.push(eb(hasRatingExpression, "=", filters.hasRating))
+  }
+  return eb.and(conditions)
+}
