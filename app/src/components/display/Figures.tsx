@@ -1,0 +1,64 @@
+import { formatNumber } from "@matula/domain/format/numbers"
+import { Touchable } from "components/controls/Touchable"
+import type { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { type ColorName, sizes, spacing } from "styles/tokens"
+
+import { Caption } from "./Caption"
+import { Text } from "./Text"
+
+export type Figure = {
+  label: string
+  /** The number 0 is dimmed. */
+  value: number | string
+  color?: ColorName
+  onPress?: () => void
+}
+
+function FigureCell({ label, value, color, onPress }: Figure): ReactElement {
+  const text = typeof value === "number" ? formatNumber(value) : value
+  const accessibilityLabel = `${label}: ${text}`
+  const content = (
+    <>
+      <Text variant="figure" color={value === 0 ? "textMuted" : color}>
+        {text}
+      </Text>
+      <Caption>{label}</Caption>
+    </>
+  )
+  return onPress ? (
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      style={styles.button}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={accessibilityLabel}>
+      {content}
+    </View>
+  )
+}
+
+/** A row of large values, each above its label. */
+export function Figures({ figures }: { figures: Figure[] }): ReactElement {
+  return (
+    <View style={[styles.row, figures.length < 3 && styles.shortRow]}>
+      {figures.map((figure, index) => (
+        <FigureCell key={index} {...figure} />
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    gap: spacing.xs,
+  },
+  shortRow: { justifyContent: "flex-start", columnGap: spacing.xxl },
+  button: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
+})

@@ -1,0 +1,19 @@
+import type { LucideIcon } from "lucide-react-native"
+import type { ReactElement } from "react"
+import { View } from "react-native"
+import { type ColorName, colors } from "styles/tokens"
+
+type IconProps = { icon: LucideIcon; color?: ColorName; size?: number }
+
+/** A decorative icon; its control or text carries the accessibility label. */
+export function Icon({
+  icon: Glyph,
+  color = "text",
+  size = 22,
+}: IconProps): ReactElement {
+  return (
+    <View aria-hidden>
+      <Glyph color={colors[color]} size={size} strokeWidth={2} />
+    </View>
+  )
+}

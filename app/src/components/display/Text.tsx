@@ -1,0 +1,33 @@
+import type { ReactElement } from "react"
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from "react-native"
+import { type ColorName, colors, MAX_FONT_SCALE } from "styles/tokens"
+import { type TextVariant, typography } from "styles/typography"
+
+type TextProps = NativeTextProps & {
+  variant?: TextVariant
+  color?: ColorName
+  align?: "center" | "right"
+}
+
+export function Text({
+  variant = "body",
+  color = "text",
+  align,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
+      {...textProps}
+    />
+  )
+}

@@ -1,0 +1,33 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list"
+import type { ReactElement } from "react"
+import { StyleSheet } from "react-native"
+import { spacing } from "styles/tokens"
+
+import { useRefreshControl } from "./useRefreshControl"
+
+export type ListProps<Item> = Omit<FlashListProps<Item>, "onRefresh"> & {
+  /** Enables pull to refresh, which lasts until a returned promise settles. */
+  onRefresh?: () => unknown
+}
+
+/** A virtualized list inside the screen gutter. */
+export function List<Item>({
+  onRefresh,
+  ...listProps
+}: ListProps<Item>): ReactElement {
+  const refreshControl = useRefreshControl(onRefresh)
+  return (
+    <FlashList
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      // The default would leave a new first row above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      {...listProps}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+})

@@ -1,0 +1,40 @@
+import { PagedList } from "components/lists/PagedList"
+import type { ReactElement } from "react"
+import {
+  type OrderFilters,
+  useListOrdersInfiniteQuery,
+} from "services/api/orders"
+
+import { DateHeading } from "./DateHeading"
+import { OrderRow } from "./OrderRow"
+
+type OrderListProps = {
+  filters: OrderFilters
+  emptyState: ReactElement
+  /** Scrolls with the list. */
+  header?: ReactElement
+}
+
+/** Orders grouped by date, latest first. */
+export function OrderList({
+  filters,
+  emptyState,
+  header,
+}: OrderListProps): ReactElement {
+  const query = useListOrdersInfiniteQuery(filters)
+  return (
+    <PagedList
+      query={query}
+      emptyState={emptyState}
+      ListHeaderComponent={header}
+      renderItem={(order, previousOrder) => (
+        <>
+          {order.serviceDate !== previousOrder?.serviceDate && (
+            <DateHeading date={order.serviceDate} />
+          )}
+          <OrderRow order={order} />
+        </>
+      )}
+    />
+  )
+}

@@ -1,0 +1,58 @@
+import { formatCount } from "@matula/domain/format/counts"
+import { orderTypeLabels } from "@matula/domain/format/labels"
+import { formatCurrency } from "@matula/domain/format/numbers"
+import type { OrderSummary } from "@matula/domain/orders/schemas"
+import { Text } from "components/display/Text"
+import { ListRow } from "components/lists/ListRow"
+import { useOpenOrder } from "hooks/useOpenOrder"
+import { useSelectedCompany } from "hooks/useSelectedCompany"
+import { memo, type ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { StyleSheet } from "react-native"
+import { joinDetails } from "utils/joinDetails"
+
+import { OrderStatusChip } from "./OrderStatusChip"
+import { OverdueTag } from "./OverdueTag"
+
+export const OrderRow = memo(function OrderRow({
+  order,
+}: {
+  order: OrderSummary
+}): ReactElement {
+  const { t } = useTranslation()
+  const openOrder = useOpenOrder()
+  const hasSeveralCompanies = useSelectedCompany().companyIds.length > 1
+  const isCancelled = order.status === "cancelled"
+
+  return (
+    <ListRow
+      title={joinDetails(
+        order.teamName,
+        orderTypeLabels[order.type],
+        t("orders.number", { orderNumber: order.orderNumber })
+      )}
+      subtitle={joinDetails(
+        hasSeveralCompanies && order.companyName,
+        order.frontName,
+        formatCount(order.people.length, "person"),
+        order.requestedTime
+      )}
+      onPress={() => openOrder(order.id)}
+    >
+      <OrderStatusChip status={order.status} />
+      <OverdueTag order={order} />
+      <Text
+        variant="bodyStrong"
+        color={isCancelled ? "textSecondary" : "text"}
+        style={[styles.total, isCancelled && styles.cancelledTotal]}
+      >
+        {formatCurrency(order.totalCents)}
+      </Text>
+    </ListRow>
+  )
+})
+
+const styles = StyleSheet.create({
+  total: { marginLeft: "auto" },
+  cancelledTotal: { textDecorationLine: "line-through" },
+})

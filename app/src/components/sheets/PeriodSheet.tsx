@@ -1,0 +1,110 @@
+import { formatPeriod } from "@matula/domain/format/dates"
+import { MAX_REPORT_DAYS } from "@matula/domain/limits"
+import {
+  countPeriodDays,
+  PERIOD_PRESETS,
+  type PeriodSelection,
+  resolvePeriod,
+} from "@matula/domain/time/calendar"
+import { Button } from "components/controls/Button"
+import { Chip } from "components/controls/Chip"
+import { Notice } from "components/feedback/Notice"
+import { useClock } from "hooks/useClock"
+import { type ReactElement, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { layout } from "styles/layout"
+
+import { MonthCalendar } from "./MonthCalendar"
+import { Sheet } from "./Sheet"
+
+type PeriodSheetProps = {
+  selection: PeriodSelection | null
+  onChange: (selection: PeriodSelection) => void
+  /** Offers "Qualquer data", for a list that needs no period. */
+  onClear?: () => void
+  onClose: () => void
+}
+
+/** A preset applies at once. In the calendar, two presses make a range. */
+export function PeriodSheet({
+  selection,
+  onChange,
+  onClear,
+  onClose,
+}: PeriodSheetProps): ReactElement {
+  const { t } = useTranslation()
+  const { today } = useClock()
+  const [period, setPeriod] = useState(
+    resolvePeriod(selection ?? "today", today)
+  )
+  const [isAwaitingEndDate, setIsAwaitingEndDate] = useState(false)
+  const isTooLong = countPeriodDays(period) > MAX_REPORT_DAYS
+
+  function selectDate(date: string): void {
+    const firstDate = isAwaitingEndDate ? period.startDate : date
+    setPeriod(
+      date < firstDate
+        ? { startDate: date, endDate: firstDate }
+        : { startDate: firstDate, endDate: date }
+    )
+    setIsAwaitingEndDate(!isAwaitingEndDate)
+  }
+
+  function applySelection(newSelection: PeriodSelection): void {
+    onClose()
+    onChange(newSelection)
+  }
+
+  function clearSelection(): void {
+    onClose()
+    onClear?.()
+  }
+
+  const footer = (
+    <>
+      {isTooLong && (
+        <Notice
+          tone="error"
+          message={t("common.period.tooLong", { count: MAX_REPORT_DAYS })}
+        />
+      )}
+      <Button
+        label={t("common.apply")}
+        isDisabled={isTooLong}
+        onPress={() => applySelection(period)}
+      />
+    </>
+  )
+  const subtitle = isAwaitingEndDate
+    ? t("common.period.chooseEndDate", { startDate: formatPeriod(period) })
+    : formatPeriod(period)
+
+  return (
+    <Sheet
+      title={t("common.period.title")}
+      subtitle={subtitle}
+      footer={footer}
+      onClose={onClose}
+    >
+      <View style={layout.wrappingRow}>
+        {PERIOD_PRESETS.map((preset) => (
+          <Chip
+            key={preset}
+            label={t(`common.period.presets.${preset}`)}
+            isSelected={preset === selection}
+            onPress={() => applySelection(preset)}
+          />
+        ))}
+        {onClear && (
+          <Chip
+            label={t("common.period.anyDate")}
+            isSelected={!selection}
+            onPress={clearSelection}
+          />
+        )}
+      </View>
+      <MonthCalendar period={period} today={today} onPressDate={selectDate} />
+    </Sheet>
+  )
+}

@@ -1,0 +1,166 @@
+import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet"
+import { Caption } from "components/display/Caption"
+import { Text } from "components/display/Text"
+import { KeyboardAvoider } from "components/layout/KeyboardAvoider"
+import { type ReactElement, type ReactNode, useState } from "react"
+import { useTranslation } from "react-i18next"
+import {
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native"
+import { GestureHandlerRootView } from "react-native-gesture-handler"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { layout } from "styles/layout"
+import { colors, radii, sizes, spacing } from "styles/tokens"
+
+type SheetProps = {
+  title: string
+  subtitle?: string
+  onClose: () => void
+  /** Pinned below the content: the sheet's buttons. */
+  footer?: ReactNode
+  /** Gives the sheet its full height and no scroll view, for a `List`. */
+  isFullHeight?: boolean
+  /** Keeps the sheet open during a request, so that its outcome is seen. */
+  isBusy?: boolean
+  children?: ReactNode
+}
+
+/** The handle, and the strip of backdrop that stays visible above it. */
+const TOP_CLEARANCE = 56
+
+function SheetHandle(): ReactElement {
+  return <View style={styles.handle} />
+}
+
+/**
+ * A bottom sheet, open while it is mounted. The `Modal` closes it on Android's
+ * back button and on Escape, and keeps the screen reader's focus inside it.
+ */
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  footer,
+  isFullHeight = false,
+  isBusy = false,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation()
+  const insets = useSafeAreaInsets()
+  const windowHeight = useWindowDimensions().height
+  const [availableHeight, setAvailableHeight] = useState(windowHeight)
+  const maxHeight = availableHeight - insets.top - TOP_CLEARANCE
+
+  function requestClose(): void {
+    if (!isBusy) {
+      onClose()
+    }
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={requestClose}
+    >
+      <GestureHandlerRootView style={styles.backdrop}>
+        <KeyboardAvoider>
+          <Pressable
+            role="button"
+            aria-label={t("common.close")}
+            onPress={requestClose}
+            style={styles.closeArea}
+          />
+          <View
+            style={styles.column}
+            onLayout={(event) =>
+              setAvailableHeight(event.nativeEvent.layout.height)
+            }
+          >
+            <BottomSheet
+              accessible={false}
+              accessibilityRole="none"
+              accessibilityLabel={null}
+              animationConfigs={{ duration: 200 }}
+              enablePanDownToClose={!isBusy}
+              enableContentPanningGesture={false}
+              android_keyboardInputMode="adjustResize"
+              backgroundComponent={null}
+              handleComponent={SheetHandle}
+              style={styles.sheet}
+              onClose={onClose}
+            >
+              <BottomSheetView>
+                <View
+                  style={[
+                    { maxHeight, paddingBottom: insets.bottom + spacing.lg },
+                    isFullHeight && { height: maxHeight },
+                  ]}
+                >
+                  <View style={styles.header}>
+                    <Text role="heading" variant="title">
+                      {title}
+                    </Text>
+                    {Boolean(subtitle) && <Caption>{subtitle}</Caption>}
+                  </View>
+                  {isFullHeight ? (
+                    children
+                  ) : (
+                    <ScrollView
+                      keyboardShouldPersistTaps="handled"
+                      contentContainerStyle={[layout.gutter, layout.stack]}
+                    >
+                      {children}
+                    </ScrollView>
+                  )}
+                  {Boolean(footer) && (
+                    <View style={styles.footer}>{footer}</View>
+                  )}
+                </View>
+              </BottomSheetView>
+            </BottomSheet>
+          </View>
+        </KeyboardAvoider>
+      </GestureHandlerRootView>
+    </Modal>
+  )
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  closeArea: { position: "absolute", inset: 0, outlineWidth: 0 },
+  column: {
+    flex: 1,
+    width: "100%",
+    maxWidth: sizes.maxSheetWidth,
+    alignSelf: "center",
+    pointerEvents: "box-none",
+  },
+  sheet: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: "center",
+    marginTop: spacing.sm,
+    marginBottom: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.chipBorder,
+  },
+  header: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+  },
+})

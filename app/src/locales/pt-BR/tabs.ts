@@ -1,0 +1,16 @@
+export const tabs = {
+  Today: "Hoje",
+  Queue: "Fila",
+  Dashboard: "Painel",
+  Employees: "Funcionários",
+  Organization: "Equipes",
+  Memberships: "Usuários",
+  Settings: "Ajustes",
+  Orders: "Pedidos",
+  History: "Histórico",
+  Ratings: "Avaliações",
+  Feedback: "Avaliações",
+  Reports: "Relatórios",
+  ProfileTab: "Perfil",
+  labelWithBadge: "{{label}}, {{count}} aguardando",
+} as const
