@@ -1,0 +1,16 @@
+import type { FilePicker } from "./FilePicker"
+import type { KeyValueStorage } from "./KeyValueStorage"
+import type { NetworkMonitor } from "./NetworkMonitor"
+import type { Notifications } from "./Notifications"
+import type { Sharing } from "./Sharing"
+import type { TokenStorage } from "./TokenStorage"
+
+/** Everything that differs between Android and the browser. */
+export type PlatformServices = {
+  tokenStorage: TokenStorage
+  keyValueStorage: KeyValueStorage
+  network: NetworkMonitor
+  notifications: Notifications
+  filePicker: FilePicker
+  sharing: Sharing
+}

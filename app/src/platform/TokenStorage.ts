@@ -1,0 +1,5 @@
+export type TokenStorage = {
+  loadToken: () => Promise<string | null>
+  saveToken: (token: string) => Promise<void>
+  clearToken: () => Promise<void>
+}

@@ -1,0 +1,3 @@
+import type { FilePicker } from "../FilePicker"
+
+export const filePicker: FilePicker = {}

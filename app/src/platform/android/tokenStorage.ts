@@ -1,0 +1,25 @@
+import {
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+  STORAGE_TYPE,
+} from "react-native-keychain"
+
+import type { TokenStorage } from "../TokenStorage"
+
+const service = "br.com.matula.session"
+
+export const tokenStorage: TokenStorage = {
+  async loadToken() {
+    const credentials = await getGenericPassword({ service })
+    return credentials ? credentials.password : null
+  },
+  async saveToken(token) {
+    // No user authentication: the event feed reads the token with the screen off.
+    const storage = STORAGE_TYPE.AES_GCM_NO_AUTH
+    await setGenericPassword("session", token, { service, storage })
+  },
+  async clearToken() {
+    await resetGenericPassword({ service })
+  },
+}

@@ -1,0 +1,22 @@
+import { createNetworkMonitor } from "../createNetworkMonitor"
+import type { PlatformServices } from "../PlatformServices"
+import { createNotifications } from "./createNotifications"
+import { filePicker } from "./filePicker"
+import { sharing } from "./sharing"
+import { keyValueStorage, tokenStorage } from "./storage"
+
+export function createWebServices(apiUrl: string): PlatformServices {
+  const network = createNetworkMonitor(apiUrl)
+  // In Chromium, NetInfo does not listen to these two events.
+  addEventListener("online", network.probeServer)
+  addEventListener("offline", network.probeServer)
+
+  return {
+    tokenStorage,
+    keyValueStorage,
+    network,
+    notifications: createNotifications(),
+    filePicker,
+    sharing,
+  }
+}

@@ -1,0 +1,65 @@
+import type { Role } from "@matula/domain/access/roles"
+import type { Session } from "@matula/domain/auth/schemas"
+import type { OrderEvent } from "@matula/domain/events/schemas"
+import { formatDate } from "@matula/domain/format/dates"
+import { t } from "i18next"
+import type { LocalNotification } from "platform/Notifications"
+
+type NotificationKind = "newOrder" | "cancelled" | "rated" | "ready"
+
+export type NotifiableEvent = Pick<
+  OrderEvent,
+  | "type"
+  | "companyId"
+  | "orderId"
+  | "orderNumber"
+  | "status"
+  | "serviceDate"
+  | "createdBy"
+>
+
+function getNotificationKind(
+  event: NotifiableEvent,
+  role: Role,
+  userId: string,
+  today: string
+): NotificationKind | null {
+  if (event.type === "rating.created") {
+    return role === "restaurant" ? "rated" : null
+  }
+  if (event.serviceDate < today) {
+    return null
+  }
+  if (role === "restaurant" && event.status === "pending") {
+    return "newOrder"
+  }
+  if (role === "restaurant" && event.status === "cancelled") {
+    return "cancelled"
+  }
+  const isOwnOrder = role === "supervisor" && event.createdBy === userId
+  return isOwnOrder && event.status === "ready" ? "ready" : null
+}
+
+/** Returns null when the event does not concern this user. No employee names. */
+export function buildNotification(
+  event: NotifiableEvent,
+  { user, memberships }: Session,
+  today: string
+): LocalNotification | null {
+  const { companyId, orderId, orderNumber } = event
+  const membership = memberships.find(
+    (candidate) => candidate.companyId === companyId
+  )
+  const kind =
+    membership && getNotificationKind(event, membership.role, user.id, today)
+  if (!kind) {
+    return null
+  }
+  return {
+    id: `${kind}:${orderId}`,
+    channel: kind === "newOrder" ? "newOrders" : "updates",
+    title: t(`notifications.titles.${kind}`, { orderNumber }),
+    body: `${membership.companyName} · ${formatDate(event.serviceDate)}`,
+    target: { companyId, orderId },
+  }
+}

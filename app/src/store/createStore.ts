@@ -1,0 +1,48 @@
+import {
+  configureStore,
+  type EnhancedStore,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from "@reduxjs/toolkit"
+import type { PlatformServices } from "platform/PlatformServices"
+import { persistStore } from "redux-persist"
+import { api } from "services/api/api"
+import type { HttpClient } from "services/http/HttpClient"
+
+import { createRootReducer, type RootState } from "./createRootReducer"
+import { retainOfflineQueries } from "./offlineCache"
+
+export type ThunkServices = {
+  platformServices: PlatformServices
+  httpClient: HttpClient
+}
+
+export type AppThunk<Result> = ThunkAction<
+  Result,
+  RootState,
+  ThunkServices,
+  UnknownAction
+>
+export type AppDispatch = ThunkDispatch<RootState, ThunkServices, UnknownAction>
+export type AppStore = { dispatch: AppDispatch } & EnhancedStore<RootState>
+
+export function createStore(services: ThunkServices): {
+  store: AppStore
+  rehydration: Promise<void>
+} {
+  const store = configureStore({
+    reducer: createRootReducer(services.platformServices.keyValueStorage),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both checks walk the whole cache on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(retainOfflineQueries, api.middleware),
+  })
+  const rehydration = new Promise<void>((resolve) => {
+    persistStore(store, null, resolve)
+  })
+  return { store, rehydration }
+}
