@@ -1,0 +1,8 @@
+const path = require("node:path")
+
+const { getDefaultConfig, mergeConfig } = require("@react-native/metro-config")
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Dependencies and the domain workspace are in the repository root.
+  watchFolders: [path.resolve(__dirname, "..")],
+})

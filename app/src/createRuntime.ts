@@ -1,0 +1,52 @@
+import "locales/i18n"
+
+import type { PlatformServices } from "platform/PlatformServices"
+import type { ReactNode } from "react"
+import { createEventFeedGateway } from "services/events/createEventFeedGateway"
+import type { PushGateway } from "services/events/PushGateway"
+import { startLiveUpdates } from "services/events/startLiveUpdates"
+import { HttpClient } from "services/http/HttpClient"
+import { startOrderNotifications } from "services/notifications/startOrderNotifications"
+import { startRefreshPolicy } from "services/startRefreshPolicy"
+import { type AppStore, createStore } from "store/createStore"
+import { restoreSession } from "store/session/thunks"
+
+export type RuntimeOptions = {
+  /** The server's address, ending in `/api`. */
+  apiUrl: string
+  platformServices: PlatformServices
+  /** Defaults to the gateway on the server's event feed. */
+  pushGateway?: PushGateway
+  /** Rendered below the sign-in form. */
+  signInAccessory?: ReactNode
+}
+
+export type Runtime = Omit<RuntimeOptions, "pushGateway"> & {
+  store: AppStore
+  httpClient: HttpClient
+  /** Resolves once the stored state and session are restored. */
+  ready: Promise<void>
+}
+
+/**
+ * Creates what belongs to the process rather than to a React tree: on Android
+ * the event feed keeps running after the activity is destroyed.
+ */
+export function createRuntime(options: RuntimeOptions): Runtime {
+  const { apiUrl, platformServices } = options
+  const httpClient = new HttpClient(apiUrl)
+  const pushGateway =
+    options.pushGateway ??
+    createEventFeedGateway(apiUrl, () => httpClient.token)
+  const { store, rehydration } = createStore({ platformServices, httpClient })
+
+  async function startServices(): Promise<void> {
+    await rehydration
+    await store.dispatch(restoreSession())
+    startRefreshPolicy(store, platformServices.network)
+    startOrderNotifications(store, pushGateway, platformServices.notifications)
+    startLiveUpdates(store, pushGateway)
+  }
+
+  return { ...options, store, httpClient, ready: startServices() }
+}

@@ -1,0 +1,40 @@
+import { createStaticNavigation, DefaultTheme } from "@react-navigation/native"
+import { t } from "i18next"
+import type { ReactElement } from "react"
+import { colors } from "styles/tokens"
+import { joinDetails } from "utils/joinDetails"
+
+import { navigationRef } from "./navigationRef"
+import { RootStack } from "./RootStack"
+
+const StaticNavigation = createStaticNavigation(RootStack)
+
+const theme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.primary,
+    background: colors.background,
+  },
+}
+
+// With the tabs as the initial route, a screen opened by URL can go back to them.
+const linking = {
+  enabled: true,
+  prefixes: [],
+  config: { initialRouteName: "Home" },
+}
+
+export function Navigation(): ReactElement {
+  return (
+    <StaticNavigation
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      documentTitle={{
+        formatter: (options?: { title?: string }) =>
+          joinDetails(options?.title, t("common.appName")),
+      }}
+    />
+  )
+}

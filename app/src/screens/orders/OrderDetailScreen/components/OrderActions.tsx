@@ -1,0 +1,34 @@
+import type { Order } from "@matula/domain/orders/schemas"
+import {
+  getNextStatus,
+  UNFINISHED_STATUSES,
+} from "@matula/domain/orders/status"
+import { Footer } from "components/layout/Footer"
+import { AdvanceOrderButton } from "components/orders/AdvanceOrderButton"
+import { useRoleInCompany } from "hooks/useRoleInCompany"
+import type { ReactElement } from "react"
+
+import { CallSupplierButton } from "./CallSupplierButton"
+import { CancelOrderButton } from "./CancelOrderButton"
+
+/** The actions that the user's role has on the order in its current status. */
+export function OrderActions({ order }: { order: Order }): ReactElement | null {
+  const role = useRoleInCompany(order.companyId)
+  const nextStatus = role && getNextStatus(role, order.status)
+  const canCall =
+    role === "supervisor" && UNFINISHED_STATUSES.includes(order.status)
+  const phone = canCall ? order.supplierPhone : null
+
+  if (!nextStatus && !phone) {
+    return null
+  }
+  return (
+    <Footer>
+      {phone !== null && <CallSupplierButton phone={phone} />}
+      {nextStatus === "cancelled" && <CancelOrderButton order={order} />}
+      {nextStatus && nextStatus !== "cancelled" && (
+        <AdvanceOrderButton order={order} toStatus={nextStatus} />
+      )}
+    </Footer>
+  )
+}

@@ -1,0 +1,57 @@
+import { formatCount } from "@matula/domain/format/counts"
+import type { Order } from "@matula/domain/orders/schemas"
+import { Caption } from "components/display/Caption"
+import { SectionTitle } from "components/display/SectionTitle"
+import { Text } from "components/display/Text"
+import { Notice } from "components/feedback/Notice"
+import { CostBreakdown } from "components/orders/CostBreakdown"
+import { OrderStatusChip } from "components/orders/OrderStatusChip"
+import { OverdueTag } from "components/orders/OverdueTag"
+import { QuantityFigures } from "components/orders/QuantityFigures"
+import { OrderRatingSection } from "components/ratings/OrderRatingSection"
+import { useSelectedCompany } from "hooks/useSelectedCompany"
+import MessageSquareText from "lucide-react-native/icons/message-square-text"
+import type { ReactElement } from "react"
+import { View } from "react-native"
+import { layout } from "styles/layout"
+import { joinDetails } from "utils/joinDetails"
+
+import { styles } from "../styles"
+import { Timeline } from "./Timeline"
+
+export function OrderOverview({ order }: { order: Order }): ReactElement {
+  const company = useSelectedCompany()
+  const isRestaurant = company.role === "restaurant"
+  const needsCompanyName = !isRestaurant && company.id !== order.companyId
+
+  return (
+    <View style={styles.overview}>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <Text variant="heading">
+            {isRestaurant ? order.companyName : order.supplierName}
+          </Text>
+          <Caption>
+            {joinDetails(
+              needsCompanyName && order.companyName,
+              order.frontName,
+              order.teamName
+            )}
+          </Caption>
+        </View>
+        <View style={styles.statusTags}>
+          <OrderStatusChip status={order.status} />
+          <OverdueTag order={order} />
+        </View>
+      </View>
+      <QuantityFigures quantities={order} />
+      {order.note !== null && (
+        <Notice icon={MessageSquareText} message={order.note} />
+      )}
+      <Timeline order={order} />
+      <CostBreakdown quantities={order} pricesCents={order.pricesCents} />
+      <OrderRatingSection order={order} />
+      <SectionTitle title={formatCount(order.people.length, "person")} />
+    </View>
+  )
+}

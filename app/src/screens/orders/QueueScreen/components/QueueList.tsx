@@ -1,0 +1,121 @@
+import type { OrderSummary } from "@matula/domain/orders/schemas"
+import { UNFINISHED_STATUSES } from "@matula/domain/orders/status"
+import { addCalendarDays } from "@matula/domain/time/calendar"
+import { ExpandButton } from "components/controls/ExpandButton"
+import { SectionTitle } from "components/display/SectionTitle"
+import { EmptyState } from "components/feedback/EmptyState"
+import { NotificationNotice } from "components/feedback/NotificationNotice"
+import { List } from "components/lists/List"
+import { useClock } from "hooks/useClock"
+import { useSelectedCompany } from "hooks/useSelectedCompany"
+import ChefHat from "lucide-react-native/icons/chef-hat"
+import { type ReactElement, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { useListOrdersInfiniteQuery } from "services/api/orders"
+import { joinDetails } from "utils/joinDetails"
+
+import { buildQueueRows, type QueueRow, toOrderRows } from "../buildQueueRows"
+import { styles } from "../styles"
+import { OtherCompanyNotice } from "./OtherCompanyNotice"
+import { PreparationTotals } from "./PreparationTotals"
+import { QueueCard } from "./QueueCard"
+
+type QueueListProps = {
+  /** Both lists cover every company that the restaurant serves. */
+  openOrders: OrderSummary[]
+  pendingOrders: OrderSummary[]
+  onRefresh: () => unknown
+}
+
+export function QueueList({
+  openOrders,
+  pendingOrders,
+  onRefresh,
+}: QueueListProps): ReactElement {
+  const { t } = useTranslation()
+  const { today } = useClock()
+  const { companyIds } = useSelectedCompany()
+  const [isEarlierExpanded, setIsEarlierExpanded] = useState(false)
+  const earlierQuery = useListOrdersInfiniteQuery({
+    companyId: companyIds,
+    status: UNFINISHED_STATUSES,
+    endDate: addCalendarDays(today, -1),
+  })
+  const earlierOrders =
+    earlierQuery.currentData?.pages.flatMap((page) => page.items) ?? []
+  const earlierCount = `${earlierOrders.length}${earlierQuery.hasNextPage ? "+" : ""}`
+
+  const orders = openOrders.filter((order) =>
+    companyIds.includes(order.companyId)
+  )
+  const rows = buildQueueRows(orders, today)
+  if (earlierOrders.length > 0) {
+    rows.push({ kind: "earlierToggle", key: "earlierToggle" })
+  }
+  if (isEarlierExpanded) {
+    rows.push(...toOrderRows(earlierOrders))
+  }
+
+  function renderRow(row: QueueRow): ReactElement {
+    switch (row.kind) {
+      case "order":
+        return <QueueCard order={row.order} />
+      case "heading":
+        return (
+          <View style={styles.heading}>
+            <SectionTitle
+              title={joinDetails(
+                t(`queue.sections.${row.key}`),
+                String(row.orderCount)
+              )}
+            />
+          </View>
+        )
+      case "emptyToday":
+        return (
+          <EmptyState
+            icon={ChefHat}
+            title={t("queue.empty.title")}
+            message={t("queue.empty.message")}
+          />
+        )
+      case "earlierToggle":
+        return (
+          <ExpandButton
+            label={joinDetails(t("queue.sections.earlier"), earlierCount)}
+            isExpanded={isEarlierExpanded}
+            onChange={setIsEarlierExpanded}
+          />
+        )
+    }
+  }
+
+  return (
+    <List
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.kind}
+      renderItem={({ item }) => renderRow(item)}
+      onRefresh={onRefresh}
+      onEndReached={() =>
+        isEarlierExpanded &&
+        earlierQuery.hasNextPage &&
+        earlierQuery.fetchNextPage()
+      }
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <NotificationNotice />
+          <OtherCompanyNotice
+            orders={pendingOrders.filter(
+              (order) => !companyIds.includes(order.companyId)
+            )}
+          />
+          <PreparationTotals
+            orders={orders.filter((order) => order.serviceDate === today)}
+          />
+        </View>
+      }
+    />
+  )
+}

@@ -1,0 +1,198 @@
+import { screen } from "@testing-library/react-native"
+import { pressButton, pressControl, typeText } from "testing/actions"
+import { createFakeApi } from "testing/createFakeApi"
+import {
+  buildId,
+  buildPage,
+  buildRoster,
+  buildTeam,
+  ids,
+  people,
+  settings,
+} from "testing/records"
+import { advanceTime, renderApp } from "testing/renderApp"
+
+const ROSTER_PATH = `/teams/${ids.team}/roster`
+
+/** José is in today's field order 1041, of the team Plantio 2. */
+function createApiWithReservation() {
+  const api = createFakeApi()
+  const reservation = {
+    orderNumber: 1041,
+    teamName: "Plantio 2",
+    type: "field",
+    meals: ["coffee", "lunch"],
+    employeeIds: [people.jose.id],
+  }
+  api.onGet("/reservations").reply(200, { reservations: [reservation] })
+  return api
+}
+
+function findPerson(name: RegExp) {
+  return screen.findByRole("checkbox", { name })
+}
+
+it("updates the quantities and the cost with the selection", async () => {
+  await renderApp({ role: "supervisor" })
+
+  await pressControl("checkbox", /Marcar todos/)
+
+  expect(screen.getByLabelText("Almoços: 4")).toBeOnTheScreen()
+  expect(screen.getByLabelText("Gelo · 2 garrafões: 6 L")).toBeOnTheScreen()
+  expect(screen.getByText("R$ 122,00")).toBeOnTheScreen()
+})
+
+it.each(["joao", "JOÃO", "0298"])("finds João with %s", async (searchText) => {
+  await renderApp({ role: "supervisor" })
+
+  await typeText("Buscar nome ou matrícula", searchText)
+
+  expect(await findPerson(/Matrícula/)).toHaveTextContent(/João Batista Ramos/)
+})
+
+it("locks a person who is in another order of the same type", async () => {
+  await renderApp({ role: "supervisor", api: createApiWithReservation() })
+
+  expect(
+    await findPerson(/Já está no pedido nº 1041 · Plantio 2/)
+  ).toBeDisabled()
+})
+
+it("selects all visible people, keeping hidden ones and skipping locked ones", async () => {
+  await renderApp({ role: "supervisor", api: createApiWithReservation() })
+  await pressControl("checkbox", /Adriana/)
+  await typeText("Buscar nome ou matrícula", "jo")
+
+  await pressControl("checkbox", /Marcar todos/)
+
+  await pressButton("Limpar busca")
+  expect(await findPerson(/Adriana/)).toBeChecked()
+  expect(await findPerson(/João/)).toBeChecked()
+  expect(screen.getByText("2 de 3 presentes")).toBeOnTheScreen()
+})
+
+it("repeats the last order's people who are not locked", async () => {
+  const api = createApiWithReservation()
+  const employeeIds = [people.antonio.id, people.jose.id]
+  api
+    .onGet(ROSTER_PATH)
+    .reply(200, buildRoster({ lastOrders: [{ type: "field", employeeIds }] }))
+  await renderApp({ role: "supervisor", api })
+  await findPerson(/Já está no pedido/)
+
+  await pressButton("Repetir último")
+
+  expect(screen.getByRole("checkbox", { checked: true })).toHaveTextContent(
+    /Antônio/
+  )
+})
+
+it("warns by name about the same meal through another type", async () => {
+  await renderApp({ role: "supervisor", api: createApiWithReservation() })
+  await pressControl("radio", "Escritório")
+  await pressControl("checkbox", /José/)
+
+  await pressButton(/Revisar pedido/)
+
+  expect(
+    screen.getByText(
+      "José Ribamar Costa já tem almoço no pedido nº 1041 (Campo)."
+    )
+  ).toBeOnTheScreen()
+})
+
+it("adds a person from another team", async () => {
+  const api = createFakeApi()
+  const otherTeam = buildTeam({ id: buildId(20), name: "Plantio 2" })
+  const guest = {
+    id: buildId(21),
+    fullName: "Valdir Macedo",
+    registration: "00701",
+    teamId: otherTeam.id,
+    teamName: otherTeam.name,
+  }
+  api.onGet("/teams").reply(200, buildPage([buildTeam(), otherTeam]))
+  api.onGet("/employees").reply(200, buildPage([guest]))
+  await renderApp({ role: "supervisor", api })
+
+  await pressButton("Adicionar pessoa de outra equipe")
+  await pressControl("checkbox", /Valdir/)
+  await pressButton("Concluir")
+
+  expect(await findPerson(/00701 · Da equipe Plantio 2/)).toBeChecked()
+})
+
+it("offers the supervisor's own team first", async () => {
+  const api = createFakeApi()
+  const otherTeam = buildTeam({
+    id: buildId(20),
+    name: "Colheita",
+    supervisorUserId: ids.otherUser,
+  })
+  api.onGet("/teams").reply(200, buildPage([otherTeam, buildTeam()]))
+
+  await renderApp({ role: "supervisor", api })
+
+  expect(
+    await screen.findByText("Fazenda Boa Vista · Plantio 1")
+  ).toBeOnTheScreen()
+})
+
+it("reopens a draft, on its order type, after a restart", async () => {
+  const { services, closeApp } = await renderApp({ role: "supervisor" })
+  await pressControl("radio", "Jantar")
+  await pressControl("checkbox", /João/)
+  await closeApp()
+
+  await renderApp({ services })
+
+  expect(await findPerson(/João/)).toBeChecked()
+  expect(screen.getByRole("radio", { name: "Jantar" })).toBeChecked()
+})
+
+it("moves to the new date overnight without yesterday's selection", async () => {
+  await renderApp({ role: "supervisor" })
+  await pressControl("checkbox", /João/)
+
+  jest.setSystemTime(new Date("2027-01-09T05:00:00-03:00"))
+  await advanceTime(10_000)
+
+  expect(screen.getByText("09/01/2027")).toBeOnTheScreen()
+  expect(await findPerson(/João/)).not.toBeChecked()
+})
+
+it("moves an expired draft to today on request", async () => {
+  await renderApp({ role: "supervisor" })
+  await pressControl("checkbox", /João/)
+  jest.setSystemTime(new Date("2027-01-09T05:00:00-03:00"))
+  await advanceTime(10_000)
+
+  await pressButton("Usar hoje")
+
+  expect(await findPerson(/João/)).toBeChecked()
+})
+
+it("picks up a price change without a restart", async () => {
+  const { api, emitMessages } = await renderApp({ role: "supervisor" })
+  await pressControl("checkbox", /João/)
+  const pricesCents = { coffee: 1000, lunch: 2500, dinner: 2000 }
+  api
+    .onGet(ROSTER_PATH)
+    .reply(200, buildRoster({ settings: { ...settings, pricesCents } }))
+
+  await emitMessages({ type: "company.updated", companyId: ids.company })
+
+  expect(await screen.findByText("R$ 35,00")).toBeOnTheScreen()
+})
+
+it.each([
+  [/Nenhum restaurante recebe/, { suppliers: [] }],
+  [/Os preços das refeições/, { settings: { ...settings, pricesCents: null } }],
+])("explains why it cannot order: %s", async (expectedMessage, overrides) => {
+  const api = createFakeApi()
+  api.onGet(ROSTER_PATH).reply(200, buildRoster(overrides))
+
+  await renderApp({ role: "supervisor", api })
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen()
+})

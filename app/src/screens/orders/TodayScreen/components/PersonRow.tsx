@@ -1,0 +1,51 @@
+import type { Reservation } from "@matula/domain/rosters/schemas"
+import { SelectionRow } from "components/lists/SelectionRow"
+import { memo, type ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import type { DraftPerson } from "store/drafts/slice"
+import { joinDetails } from "utils/joinDetails"
+
+import type { Candidate } from "../useCandidates"
+
+type PersonRowProps = {
+  person: DraftPerson
+  relation: Candidate["relation"]
+  conflict: Reservation | undefined
+  isSelected: boolean
+  onChange: (person: DraftPerson, isSelected: boolean) => void
+}
+
+/** A ticked person is never locked, so that a conflict can be unticked. */
+export const PersonRow = memo(function PersonRow({
+  person,
+  relation,
+  conflict,
+  isSelected,
+  onChange,
+}: PersonRowProps): ReactElement {
+  const { t } = useTranslation()
+  const subtitle = conflict
+    ? joinDetails(
+        t("today.alreadyOrdered", { orderNumber: conflict.orderNumber }),
+        conflict.teamName
+      )
+    : joinDetails(
+        t("common.registration", { registration: person.registration }),
+        relation === "guest" &&
+          t("orders.fromTeam", { teamName: person.teamName }),
+        relation === "former" && t("today.leftTeam")
+      )
+  const needsAttention =
+    isSelected && (conflict !== undefined || relation === "former")
+
+  return (
+    <SelectionRow
+      title={person.fullName}
+      subtitle={subtitle}
+      subtitleColor={needsAttention ? "error" : "textSecondary"}
+      isChecked={isSelected}
+      isLocked={conflict !== undefined && !isSelected}
+      onPress={() => onChange(person, !isSelected)}
+    />
+  )
+})

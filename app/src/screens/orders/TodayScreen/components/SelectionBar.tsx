@@ -1,0 +1,93 @@
+import type { Reservation, Roster } from "@matula/domain/rosters/schemas"
+import { TextButton } from "components/controls/TextButton"
+import { SelectionRow } from "components/lists/SelectionRow"
+import RotateCcwClock from "lucide-react-native/icons/rotate-ccw-clock"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { addPeople, removePeople, updateDraft } from "store/drafts/editDraft"
+import type { DraftPerson } from "store/drafts/slice"
+import { useAppDispatch } from "store/hooks"
+import { layout } from "styles/layout"
+
+import type { OrderDraft } from "../useOrderDraft"
+
+type SelectionBarProps = {
+  orderDraft: OrderDraft
+  people: DraftPerson[]
+  /** Those of `people` who match the search. */
+  visiblePeople: DraftPerson[]
+  conflictsByEmployeeId: Map<string, Reservation>
+  lastOrder: Roster["lastOrders"][number] | undefined
+}
+
+/** "Marcar todos" and "Repetir último". Both skip people who are locked. */
+export function SelectionBar({
+  orderDraft: { draftKey, selectedIds },
+  people,
+  visiblePeople,
+  conflictsByEmployeeId,
+  lastOrder,
+}: SelectionBarProps): ReactElement {
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const isSelected = ({ id }: DraftPerson): boolean => selectedIds.has(id)
+  const isAvailable = ({ id }: DraftPerson): boolean =>
+    !conflictsByEmployeeId.has(id)
+
+  const selectableCount = people.filter(
+    (person) => isSelected(person) || isAvailable(person)
+  ).length
+  const addablePeople = visiblePeople.filter(
+    (person) => !isSelected(person) && isAvailable(person)
+  )
+  const hasSelection = visiblePeople.some(isSelected)
+
+  function toggleVisiblePeople(): void {
+    if (addablePeople.length > 0) {
+      dispatch(addPeople(draftKey, addablePeople))
+    } else {
+      dispatch(
+        removePeople(
+          draftKey,
+          visiblePeople.map((person) => person.id)
+        )
+      )
+    }
+  }
+
+  function repeatLastOrder(): void {
+    const lastIds = new Set(lastOrder?.employeeIds)
+    const lastPeople = people.filter(
+      (person) => lastIds.has(person.id) && isAvailable(person)
+    )
+    dispatch(updateDraft(draftKey, { people: lastPeople }))
+  }
+
+  return (
+    <View style={[layout.row, layout.divider]}>
+      <View style={layout.fill}>
+        <SelectionRow
+          title={t("today.selectAll")}
+          subtitle={t("today.presentCount", {
+            selectedCount: selectedIds.size,
+            count: selectableCount,
+          })}
+          isChecked={
+            hasSelection && addablePeople.length > 0 ? "mixed" : hasSelection
+          }
+          isLocked={selectableCount === 0}
+          hasDivider={false}
+          onPress={toggleVisiblePeople}
+        />
+      </View>
+      {lastOrder?.employeeIds.some((id) => !conflictsByEmployeeId.has(id)) && (
+        <TextButton
+          icon={RotateCcwClock}
+          label={t("today.repeatLast")}
+          onPress={repeatLastOrder}
+        />
+      )}
+    </View>
+  )
+}

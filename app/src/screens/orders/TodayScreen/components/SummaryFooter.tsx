@@ -1,0 +1,58 @@
+import { formatCurrency } from "@matula/domain/format/numbers"
+import { calculateTotalCents } from "@matula/domain/orders/cost"
+import type { Roster } from "@matula/domain/rosters/schemas"
+import { Button } from "components/controls/Button"
+import { Notice } from "components/feedback/Notice"
+import { Footer } from "components/layout/Footer"
+import { QuantityFigures } from "components/orders/QuantityFigures"
+import { useIsKeyboardVisible } from "hooks/useIsKeyboardVisible"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+
+import type { OrderEstimate } from "../estimateOrder"
+
+type SummaryFooterProps = {
+  roster: Roster
+  estimate: OrderEstimate
+  hasPeople: boolean
+  onReview: () => void
+}
+
+export function SummaryFooter({
+  roster,
+  estimate: { quantities, pricesCents },
+  hasPeople,
+  onReview,
+}: SummaryFooterProps): ReactElement {
+  const { t } = useTranslation()
+  const isKeyboardVisible = useIsKeyboardVisible()
+
+  function renderAction(): ReactElement {
+    if (!pricesCents) {
+      return <Notice message={t("today.noPrices")} />
+    }
+    if (roster.suppliers.length === 0) {
+      return <Notice message={t("today.noSupplier")} />
+    }
+    if (!hasPeople) {
+      return (
+        <Button isDisabled label={t("today.selectPeople")} onPress={onReview} />
+      )
+    }
+    const total = formatCurrency(calculateTotalCents(quantities, pricesCents))
+    return (
+      <Button
+        label={t("today.review")}
+        trailingLabel={total}
+        onPress={onReview}
+      />
+    )
+  }
+
+  return (
+    <Footer>
+      {!isKeyboardVisible && <QuantityFigures quantities={quantities} />}
+      {renderAction()}
+    </Footer>
+  )
+}

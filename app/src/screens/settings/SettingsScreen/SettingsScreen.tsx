@@ -1,0 +1,8 @@
+import { TabScreen } from "components/layout/TabScreen"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation()
+  return <TabScreen title={t("tabs.Settings")}>{null}</TabScreen>
+}

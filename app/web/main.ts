@@ -1,0 +1,3 @@
+import { runWebApp } from "./runWebApp"
+
+runWebApp()

@@ -1,0 +1,51 @@
+/* The family names are those of the font files in the Android assets. */
+@font-face {
+  font-family: "Montserrat-Regular";
+  font-display: swap;
+  src: url("@fontsource/montserrat/files/montserrat-latin-400-normal.woff2");
+}
+
+@font-face {
+  font-family: "Montserrat-Medium";
+  font-display: swap;
+  src: url("@fontsource/montserrat/files/montserrat-latin-500-normal.woff2");
+}
+
+@font-face {
+  font-family: "Montserrat-SemiBold";
+  font-display: swap;
+  src: url("@fontsource/montserrat/files/montserrat-latin-600-normal.woff2");
+}
+
+@font-face {
+  font-family: "Montserrat-Bold";
+  font-display: swap;
+  src: url("@fontsource/montserrat/files/montserrat-latin-700-normal.woff2");
+}
+
+html,
+body,
+#root {
+  height: 100%;
+}
+
+body {
+  overflow: hidden;
+  text-rendering: geometricPrecision;
+}
+
+#root {
+  display: flex;
+}
+
+/* A focused field shows a dark border instead. */
+input,
+textarea {
+  outline: none;
+}
+
+/* FlashList mounts every row of a screen that has `display: none`. */
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
