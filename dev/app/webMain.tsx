@@ -1,0 +1,4 @@
+import { runWebApp } from "../../app/web/runWebApp"
+import { TestLogins } from "./TestLogins"
+
+runWebApp(<TestLogins />)
