@@ -5,6 +5,7 @@ import { createServer as createViteServer } from "vite"
 import { buildServer } from "../../server/src/buildServer"
 import { systemClock } from "../../server/src/clock"
 import { ConfigError, parseConfig } from "../../server/src/config"
+import { registerJobs } from "../../server/src/jobs/registerJobs"
 import { testLogins } from "../testLogins"
 import { ConsoleMailer } from "./ConsoleMailer"
 import { getDevDatabaseUrl } from "./databaseUrl"
@@ -24,7 +25,9 @@ async function startApiServer(): Promise<string> {
   })
   const db = await prepareDevDatabase(config.databaseUrl)
   const mailer = new ConsoleMailer()
-  const server = await buildServer({ config, db, mailer, clock: systemClock })
+  const context = { config, db, mailer, clock: systemClock }
+  const server = await buildServer(context)
+  registerJobs(server, context)
   server.get<{ Querystring: { email: string } }>(
     "/api/dev/code",
     ({ query }) => ({

@@ -4,6 +4,7 @@ import { ConfigError, parseConfig } from "./config"
 import { createDatabase } from "./database/createDatabase"
 import { migrateDatabase } from "./database/migrateDatabase"
 import { registerWebApp } from "./http/registerWebApp"
+import { registerJobs } from "./jobs/registerJobs"
 import { createSmtpMailer } from "./mail/createSmtpMailer"
 
 const WEB_APP_DIRECTORY = new URL("../../app/dist", import.meta.url)
@@ -14,7 +15,9 @@ async function startServer(): Promise<void> {
   await migrateDatabase(db)
 
   const mailer = createSmtpMailer(config)
-  const server = await buildServer({ config, db, mailer, clock: systemClock })
+  const context = { config, db, mailer, clock: systemClock }
+  const server = await buildServer(context)
+  registerJobs(server, context)
   await registerWebApp(server, WEB_APP_DIRECTORY)
   await server.listen({ host: config.host, port: config.port })
 

@@ -1,0 +1,30 @@
+import { millisecondsInHour } from "date-fns/constants"
+import type { FastifyInstance } from "fastify"
+
+import { deleteExpiredCredentials } from "../auth/deleteExpiredCredentials"
+import type { ServerContext } from "../context"
+import { type Job, startJob } from "./startJob"
+
+function listJobs({ db, clock }: ServerContext): Job[] {
+  return [
+    {
+      name: "deleteExpiredCredentials",
+      intervalMs: millisecondsInHour,
+      run: () => deleteExpiredCredentials(db, clock.now()),
+    },
+  ]
+}
+
+/** Runs the periodic jobs from the start of `server` until it closes. */
+export function registerJobs(
+  server: FastifyInstance,
+  context: ServerContext
+): void {
+  let stopFunctions: (() => Promise<void>)[] = []
+  server.addHook("onReady", async () => {
+    stopFunctions = listJobs(context).map((job) => startJob(job, server.log))
+  })
+  server.addHook("onClose", async () => {
+    await Promise.all(stopFunctions.map((stopJob) => stopJob()))
+  })
+}
