@@ -1,5 +1,6 @@
 import * as z from "zod"
 
+import { idSchema, nameSchema } from "../api/fields"
 import {
   booleanFilterSchema,
   idFilterSchema,
@@ -17,6 +18,28 @@ export const frontSchema = z.object({
   active: z.boolean(),
 })
 export type Front = z.infer<typeof frontSchema>
+
+export const frontFieldsSchema = z.object({
+  name: nameSchema,
+  kind: z.enum(FRONT_KINDS, "Informe se a frente é externa ou interna."),
+})
+export type FrontFields = z.infer<typeof frontFieldsSchema>
+
+export const newFrontSchema = frontFieldsSchema.extend({ companyId: idSchema })
+export type NewFront = z.infer<typeof newFrontSchema>
+
+export const frontUpdateSchema = frontFieldsSchema
+  .extend({ active: z.boolean() })
+  .partial()
+export type FrontUpdate = z.infer<typeof frontUpdateSchema>
+
+/**
+ * The fronts of a membership or a supplier; an empty list means all of them. A
+ * form holds null while no choice is made, which this schema refuses.
+ */
+export const frontIdsSchema = z
+  .array(idSchema, "Escolha pelo menos uma frente, ou “Todas as frentes”.")
+  .overwrite((frontIds) => [...new Set(frontIds)])
 
 export const frontQuerySchema = pageQuerySchema.extend({
   companyId: idFilterSchema,

@@ -1,11 +1,15 @@
 import * as z from "zod"
 
+import { idSchema, nameSchema } from "../api/fields"
 import {
   booleanFilterSchema,
   idFilterSchema,
   pageQuerySchema,
 } from "../api/lists"
+import { frontIdsSchema } from "../fronts/schemas"
 import { mealPricesSchema } from "../settings/schemas"
+import { normalizeText } from "../text/normalizeText"
+import { parsePhone } from "./parsePhone"
 
 export const supplierSchema = z.object({
   id: z.string(),
@@ -17,6 +21,35 @@ export const supplierSchema = z.object({
   active: z.boolean(),
 })
 export type Supplier = z.infer<typeof supplierSchema>
+
+/** A blank phone becomes null. */
+export const phoneSchema = z
+  .string()
+  .overwrite(normalizeText)
+  .refine(
+    (text) => text === "" || parsePhone(text) !== null,
+    "Informe o telefone com DDD, como (63) 99999-0101."
+  )
+  .transform((text) => text || null)
+
+export const supplierFieldsSchema = z.object({
+  name: nameSchema,
+  frontIds: frontIdsSchema,
+  phone: phoneSchema.nullish(),
+  /** A meal without a price here uses the company's. */
+  pricesCents: mealPricesSchema.partial().nullish(),
+})
+export type SupplierFields = z.infer<typeof supplierFieldsSchema>
+
+export const newSupplierSchema = supplierFieldsSchema.extend({
+  companyId: idSchema,
+})
+export type NewSupplier = z.infer<typeof newSupplierSchema>
+
+export const supplierUpdateSchema = supplierFieldsSchema
+  .extend({ active: z.boolean() })
+  .partial()
+export type SupplierUpdate = z.infer<typeof supplierUpdateSchema>
 
 export const supplierQuerySchema = pageQuerySchema.extend({
   companyId: idFilterSchema,

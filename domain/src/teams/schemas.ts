@@ -1,5 +1,6 @@
 import * as z from "zod"
 
+import { idSchema, nameSchema } from "../api/fields"
 import {
   booleanFilterSchema,
   idFilterSchema,
@@ -18,6 +19,21 @@ export const teamSchema = z.object({
   active: z.boolean(),
 })
 export type Team = z.infer<typeof teamSchema>
+
+export const teamFieldsSchema = z.object({
+  name: nameSchema,
+  frontId: z.string("Escolha a frente.").pipe(idSchema),
+  supervisorUserId: idSchema.nullish(),
+})
+export type TeamFields = z.infer<typeof teamFieldsSchema>
+
+export const newTeamSchema = teamFieldsSchema.extend({ companyId: idSchema })
+export type NewTeam = z.infer<typeof newTeamSchema>
+
+export const teamUpdateSchema = teamFieldsSchema
+  .extend({ active: z.boolean() })
+  .partial()
+export type TeamUpdate = z.infer<typeof teamUpdateSchema>
 
 export const teamQuerySchema = pageQuerySchema.extend({
   companyId: idFilterSchema,

@@ -1,6 +1,21 @@
+import { companyQuerySchema } from "@matula/domain/api/parameters"
+import { setupSchema } from "@matula/domain/setup/schemas"
+
 import type { ApiServer, ServerContext } from "../context"
+import { getSetup } from "./getSetup"
 
 export function registerSetupRoutes(
-  _api: ApiServer,
-  _context: ServerContext
-): void {}
+  api: ApiServer,
+  { db }: ServerContext
+): void {
+  api.get(
+    "/setup",
+    {
+      schema: {
+        querystring: companyQuerySchema,
+        response: { 200: setupSchema },
+      },
+    },
+    ({ scope, query }) => getSetup(db, scope, query.companyId)
+  )
+}

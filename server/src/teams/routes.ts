@@ -1,12 +1,20 @@
 import { createPageSchema } from "@matula/domain/api/lists"
-import { teamQuerySchema, teamSchema } from "@matula/domain/teams/schemas"
+import { idParamsSchema } from "@matula/domain/api/parameters"
+import {
+  newTeamSchema,
+  teamQuerySchema,
+  teamSchema,
+  teamUpdateSchema,
+} from "@matula/domain/teams/schemas"
 
 import type { ApiServer, ServerContext } from "../context"
+import { createTeam } from "./createTeam"
 import { listTeams } from "./listTeams"
+import { updateTeam } from "./updateTeam"
 
 export function registerTeamRoutes(
   api: ApiServer,
-  { db }: ServerContext
+  { db, clock }: ServerContext
 ): void {
   api.get(
     "/teams",
@@ -17,5 +25,29 @@ export function registerTeamRoutes(
       },
     },
     ({ scope, query }) => listTeams(db, scope, query)
+  )
+
+  api.post(
+    "/teams",
+    {
+      config: { permission: "manageCompany" },
+      schema: { body: newTeamSchema, response: { 201: teamSchema } },
+    },
+    async ({ scope, body }, reply) =>
+      reply.status(201).send(await createTeam(db, scope, body, clock.now()))
+  )
+
+  api.patch(
+    "/teams/:id",
+    {
+      config: { permission: "manageCompany" },
+      schema: {
+        params: idParamsSchema,
+        body: teamUpdateSchema,
+        response: { 200: teamSchema },
+      },
+    },
+    ({ scope, params, body }) =>
+      updateTeam(db, scope, params.id, body, clock.now())
   )
 }

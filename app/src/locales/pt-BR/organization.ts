@@ -1,1 +1,7 @@
-export const organization = {} as const
+export const organization = {
+  front: { inactive: "Desativada" },
+  frontsField: {
+    allHint: "Inclui as que forem criadas depois",
+    some: "Só algumas frentes",
+  },
+} as const

@@ -1,5 +1,10 @@
 import type { ListFilters } from "@matula/domain/api/lists"
-import type { Front, FrontQuery } from "@matula/domain/fronts/schemas"
+import type {
+  Front,
+  FrontQuery,
+  FrontUpdate,
+  NewFront,
+} from "@matula/domain/fronts/schemas"
 
 import { api } from "./api"
 import { fetchAllPages } from "./paging"
@@ -11,7 +16,23 @@ const frontsApi = api.injectEndpoints({
         fetchAllPages(sendRequest, "/fronts", filters),
       providesTags: ["Company"],
     }),
+    createFront: build.mutation<Front, NewFront>({
+      query: (data) => ({ method: "POST", url: "/fronts", data }),
+      invalidatesTags: ["Company"],
+    }),
+    updateFront: build.mutation<Front, FrontUpdate & { id: string }>({
+      query: ({ id, ...data }) => ({
+        method: "PATCH",
+        url: `/fronts/${id}`,
+        data,
+      }),
+      invalidatesTags: ["Company"],
+    }),
   }),
 })
 
-export const { useListFrontsQuery } = frontsApi
+export const {
+  useListFrontsQuery,
+  useCreateFrontMutation,
+  useUpdateFrontMutation,
+} = frontsApi

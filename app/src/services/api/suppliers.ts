@@ -1,5 +1,10 @@
 import type { ListFilters } from "@matula/domain/api/lists"
-import type { Supplier, SupplierQuery } from "@matula/domain/suppliers/schemas"
+import type {
+  NewSupplier,
+  Supplier,
+  SupplierQuery,
+  SupplierUpdate,
+} from "@matula/domain/suppliers/schemas"
 
 import { api } from "./api"
 import { fetchAllPages } from "./paging"
@@ -11,7 +16,27 @@ const suppliersApi = api.injectEndpoints({
         fetchAllPages(sendRequest, "/suppliers", filters),
       providesTags: ["Company"],
     }),
+    createSupplier: build.mutation<Supplier, NewSupplier>({
+      query: (data) => ({ method: "POST", url: "/suppliers", data }),
+      invalidatesTags: ["Company"],
+    }),
+    updateSupplier: build.mutation<
+      Supplier,
+      SupplierUpdate & { id: string; companyId: string }
+    >({
+      query: ({ id, companyId, ...data }) => ({
+        method: "PATCH",
+        url: `/suppliers/${id}`,
+        params: { companyId },
+        data,
+      }),
+      invalidatesTags: ["Company"],
+    }),
   }),
 })
 
-export const { useListSuppliersQuery } = suppliersApi
+export const {
+  useListSuppliersQuery,
+  useCreateSupplierMutation,
+  useUpdateSupplierMutation,
+} = suppliersApi

@@ -1,5 +1,10 @@
 import type { ListFilters } from "@matula/domain/api/lists"
-import type { Team, TeamQuery } from "@matula/domain/teams/schemas"
+import type {
+  NewTeam,
+  Team,
+  TeamQuery,
+  TeamUpdate,
+} from "@matula/domain/teams/schemas"
 
 import { api } from "./api"
 import { fetchAllPages } from "./paging"
@@ -11,7 +16,23 @@ const teamsApi = api.injectEndpoints({
         fetchAllPages(sendRequest, "/teams", filters),
       providesTags: ["Company"],
     }),
+    createTeam: build.mutation<Team, NewTeam>({
+      query: (data) => ({ method: "POST", url: "/teams", data }),
+      invalidatesTags: ["Company"],
+    }),
+    updateTeam: build.mutation<Team, TeamUpdate & { id: string }>({
+      query: ({ id, ...data }) => ({
+        method: "PATCH",
+        url: `/teams/${id}`,
+        data,
+      }),
+      invalidatesTags: ["Company"],
+    }),
   }),
 })
 
-export const { useListTeamsQuery } = teamsApi
+export const {
+  useListTeamsQuery,
+  useCreateTeamMutation,
+  useUpdateTeamMutation,
+} = teamsApi
