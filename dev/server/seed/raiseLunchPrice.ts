@@ -1,14 +1,17 @@
 import type { Database } from "../../../server/src/database/createDatabase"
+import { getSettings } from "../../../server/src/settings/getSettings"
+import { saveSettings } from "../../../server/src/settings/saveSettings"
 import type { SeededCompany } from "./seedCompanies"
 
 export async function raiseLunchPrice(
   db: Database,
-  company: SeededCompany,
-  _now: Date
+  { id: companyId, admin }: SeededCompany,
+  now: Date
 ): Promise<void> {
-  await db
-    .updateTable("settings")
-    .set({ priceLunch: 2200 })
-    .where("companyId", "=", company.id)
-    .execute()
+  const settings = await getSettings(db, admin, companyId)
+  const pricesCents = settings.pricesCents && {
+    ...settings.pricesCents,
+    lunch: 2200,
+  }
+  await saveSettings(db, admin, companyId, { ...settings, pricesCents }, now)
 }

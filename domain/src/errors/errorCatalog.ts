@@ -5,6 +5,7 @@ import { membershipErrors } from "../memberships/errors"
 import { orderErrors } from "../orders/errors"
 import { ratingErrors } from "../ratings/errors"
 import { reportErrors } from "../reports/errors"
+import { settingsErrors } from "../settings/errors"
 import { supplierErrors } from "../suppliers/errors"
 import { teamErrors } from "../teams/errors"
 import { commonErrors } from "./commonErrors"
@@ -19,6 +20,7 @@ const definitions = {
   ...orderErrors,
   ...ratingErrors,
   ...reportErrors,
+  ...settingsErrors,
   ...supplierErrors,
   ...teamErrors,
 }

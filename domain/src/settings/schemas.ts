@@ -40,11 +40,15 @@ export const settingsSchema = z.object({
     .min(MIN_BOTTLE_LITERS, BOTTLE_MESSAGE)
     .max(MAX_BOTTLE_LITERS, BOTTLE_MESSAGE)
     .multipleOf(0.001, PRECISION_MESSAGE),
-  iceOrderTypes: z.array(z.enum(ORDER_TYPES)),
+  // Both lists are sets: parsing removes repetitions and sorts the values.
+  iceOrderTypes: z
+    .array(z.enum(ORDER_TYPES))
+    .overwrite((types) => ORDER_TYPES.filter((type) => types.includes(type))),
   mealsByType: z.record(
     z.enum(ORDER_TYPES),
     z
       .array(z.enum(MEALS))
+      .overwrite((meals) => MEALS.filter((meal) => meals.includes(meal)))
       .min(1, "Cada tipo de pedido inclui pelo menos uma refeição.")
   ),
   requestedTimeByType: z.record(z.enum(ORDER_TYPES), timeSchema),
