@@ -9,6 +9,7 @@ import * as ratings from "./migrations/005_ratings"
 import * as auditLog from "./migrations/006_audit_log"
 import * as importJobs from "./migrations/007_import_jobs"
 import * as immutableHistory from "./migrations/008_immutable_history"
+import * as orderReminders from "./migrations/009_order_reminders"
 
 const migrations: Record<string, Migration> = {
   "001_organization": organization,
@@ -19,6 +20,7 @@ const migrations: Record<string, Migration> = {
   "006_audit_log": auditLog,
   "007_import_jobs": importJobs,
   "008_immutable_history": immutableHistory,
+  "009_order_reminders": orderReminders,
 }
 
 /** Kysely holds an advisory lock, so several processes can start together. */

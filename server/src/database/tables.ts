@@ -8,6 +8,7 @@ import type { AuthTables } from "../auth/tables"
 import type { ImportTables } from "../imports/tables"
 import type { OrderTables } from "../orders/tables"
 import type { RatingTables } from "../ratings/tables"
+import type { ReminderTables } from "../reminders/tables"
 
 /** Integer cents. */
 type OptionalPriceColumns = {
@@ -93,5 +94,6 @@ export type Tables = OrganizationTables &
   AuthTables &
   OrderTables &
   RatingTables &
+  ReminderTables &
   AuditTables &
   ImportTables

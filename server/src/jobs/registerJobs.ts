@@ -1,12 +1,19 @@
-import { millisecondsInHour } from "date-fns/constants"
+import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants"
 import type { FastifyInstance } from "fastify"
 
 import { deleteExpiredCredentials } from "../auth/deleteExpiredCredentials"
 import type { ServerContext } from "../context"
+import { sendOrderReminders } from "../reminders/sendOrderReminders"
 import { type Job, startJob } from "./startJob"
 
-function listJobs({ db, clock }: ServerContext): Job[] {
+function listJobs(context: ServerContext): Job[] {
+  const { db, clock } = context
   return [
+    {
+      name: "sendOrderReminders",
+      intervalMs: millisecondsInMinute / 2,
+      run: (signal) => sendOrderReminders(context, signal),
+    },
     {
       name: "deleteExpiredCredentials",
       intervalMs: millisecondsInHour,

@@ -5,7 +5,8 @@ export type Job = {
   name: string
   /** From the end of one run to the start of the next. */
   intervalMs: number
-  run: () => Promise<void>
+  /** `signal` aborts at shutdown, so that a long run can end early. */
+  run: (signal: AbortSignal) => Promise<void>
 }
 
 /**
@@ -16,12 +17,13 @@ export function startJob(
   job: Job,
   log: Pick<FastifyBaseLogger, "error">
 ): () => Promise<void> {
+  const abortController = new AbortController()
   let timer: NodeJS.Timeout | undefined
   let currentRun = runAndReschedule()
 
   async function runAndReschedule(): Promise<void> {
     try {
-      await job.run()
+      await job.run(abortController.signal)
     } catch (error) {
       log.error({ err: error }, `Job ${job.name} failed`)
     }
@@ -31,6 +33,7 @@ export function startJob(
   }
 
   return async function stopJob() {
+    abortController.abort()
     await currentRun
     clearTimeout(timer)
   }
