@@ -30,6 +30,11 @@ export const common = {
     nextMonth: "Próximo mês",
     previousMonth: "Mês anterior",
   },
+  download: {
+    inProgress: "Preparando o arquivo…",
+    saveFailed:
+      "Não foi possível salvar o arquivo. Confira o espaço livre no aparelho.",
+  },
   errors: {
     loadFailed: "Não foi possível carregar",
     textTooLong: "O texto tem {{length}} caracteres. O limite é {{limit}}.",
