@@ -3,6 +3,7 @@ import type {
   AuditKind,
   FieldChange,
 } from "@matula/domain/audit/schemas"
+import { sql } from "kysely"
 
 import { type AccessScope, requireMembership } from "../access/scope"
 import type { Database } from "../database/createDatabase"
@@ -11,7 +12,7 @@ import { publishCompanyEvent } from "../events/publish"
 /** A record as the audit log shows it: pt-BR values by pt-BR field label. */
 export type AuditFields = Record<string, string | null>
 
-type Change = {
+export type Change = {
   kind: AuditKind
   subjectId: string
   subjectName: string
@@ -51,23 +52,28 @@ export async function recordChanges(
 ): Promise<void> {
   const membership = requireMembership(scope, companyId, "manageCompany")
   const entries = changes
-    .map((change) => ({ change, fieldChanges: listFieldChanges(change) }))
-    .filter(({ fieldChanges }) => fieldChanges.length > 0)
-    .map(({ change, fieldChanges }) => ({
-      companyId,
-      userId: scope.user.id,
-      userName: membership.name,
+    .map((change) => ({
       kind: change.kind,
       action: getAction(change),
       subjectId: change.subjectId,
       subjectName: change.subjectName,
-      changes: JSON.stringify(fieldChanges),
-      at: now,
+      changes: listFieldChanges(change),
     }))
+    .filter((entry) => entry.changes.length > 0)
   if (entries.length === 0) {
     return
   }
 
-  await transaction.insertInto("auditEntries").values(entries).execute()
+  // The entries are one JSON parameter: a statement takes at most 65,535.
+  await sql`
+    INSERT INTO audit_entries (
+      company_id, user_id, user_name, at,
+      kind, action, subject_id, subject_name, changes
+    )
+    SELECT ${companyId}, ${scope.user.id}, ${membership.name}, ${now}, entry.*
+    FROM json_to_recordset(${JSON.stringify(entries)}) AS entry (
+      kind text, action text, "subjectId" uuid, "subjectName" text, changes jsonb
+    )
+  `.execute(transaction)
   await publishCompanyEvent(transaction, companyId)
 }
