@@ -1,3 +1,4 @@
+import type { RejectedRow } from "@matula/domain/imports/schemas"
 import type { Generated, JSONColumnType } from "kysely"
 
 export type ImportTables = {
@@ -10,9 +11,7 @@ export type ImportTables = {
     created: number
     updated: number
     rejected: number
-    errors: JSONColumnType<
-      { rowNumber: number; code: string; message: string }[]
-    >
+    errors: JSONColumnType<RejectedRow[]>
     at: Date
   }
 }

@@ -14,6 +14,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       errors jsonb NOT NULL,
       at timestamptz NOT NULL
     );
-    CREATE INDEX ON import_jobs (company_id, at);
+    CREATE INDEX ON import_jobs (company_id, at, id);
   `.execute(db)
 }
