@@ -1,11 +1,5 @@
 /* The family names are those of the font files in the Android assets. */
 @font-face {
-  font-family: "Montserrat-Regular";
-  font-display: swap;
-  src: url("@fontsource/montserrat/files/montserrat-latin-400-normal.woff2");
-}
-
-@font-face {
   font-family: "Montserrat-Medium";
   font-display: swap;
   src: url("@fontsource/montserrat/files/montserrat-latin-500-normal.woff2");

@@ -1,7 +1,6 @@
 import { StyleSheet } from "react-native"
 
 export const fonts = {
-  regular: "Montserrat-Regular",
   medium: "Montserrat-Medium",
   semiBold: "Montserrat-SemiBold",
   bold: "Montserrat-Bold",
