@@ -13,6 +13,8 @@ export const MAX_BOTTLE_LITERS = 100
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024
 export const MAX_PHOTO_PIXELS = 50_000_000
 export const MAX_PHOTOS_PER_RATING = 6
+export const MAX_UNATTACHED_PHOTOS = 100
+export const UNATTACHED_PHOTO_RETENTION_DAYS = 7
 
 export const MAX_IMPORT_ROWS = 5000
 export const MAX_IMPORT_BYTES = 10 * 1024 * 1024

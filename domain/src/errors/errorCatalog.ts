@@ -1,6 +1,7 @@
 import { authErrors } from "../auth/errors"
 import { employeeErrors } from "../employees/errors"
 import { frontErrors } from "../fronts/errors"
+import { mediaErrors } from "../media/errors"
 import { membershipErrors } from "../memberships/errors"
 import { orderErrors } from "../orders/errors"
 import { ratingErrors } from "../ratings/errors"
@@ -16,6 +17,7 @@ const definitions = {
   ...authErrors,
   ...employeeErrors,
   ...frontErrors,
+  ...mediaErrors,
   ...membershipErrors,
   ...orderErrors,
   ...ratingErrors,

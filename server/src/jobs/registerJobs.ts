@@ -3,6 +3,7 @@ import type { FastifyInstance } from "fastify"
 
 import { deleteExpiredCredentials } from "../auth/deleteExpiredCredentials"
 import type { ServerContext } from "../context"
+import { deleteExpiredUploads } from "../media/deleteUploads"
 import { sendOrderReminders } from "../reminders/sendOrderReminders"
 import { type Job, startJob } from "./startJob"
 
@@ -18,6 +19,11 @@ function listJobs(context: ServerContext): Job[] {
       name: "deleteExpiredCredentials",
       intervalMs: millisecondsInHour,
       run: () => deleteExpiredCredentials(db, clock.now()),
+    },
+    {
+      name: "deleteExpiredUploads",
+      intervalMs: millisecondsInHour,
+      run: () => deleteExpiredUploads(db, clock.now()),
     },
   ]
 }

@@ -1,0 +1,17 @@
+import { expect, it } from "vitest"
+
+import { calculateCompliancePercent } from "../calculateCompliancePercent"
+
+it.each([
+  [0, 4, 0],
+  [29, 100, 29],
+  [299, 300, 99],
+  [300, 300, 100],
+])(
+  "returns %i of %i as %i percent",
+  (compliantCount, ratingCount, expectedPercent) => {
+    expect(calculateCompliancePercent(compliantCount, ratingCount)).toBe(
+      expectedPercent
+    )
+  }
+)
