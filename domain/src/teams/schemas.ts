@@ -22,7 +22,7 @@ export type Team = z.infer<typeof teamSchema>
 
 export const teamFieldsSchema = z.object({
   name: nameSchema,
-  frontId: z.string("Escolha a frente.").pipe(idSchema),
+  frontId: z.string().min(1, "Escolha a frente.").pipe(idSchema),
   supervisorUserId: idSchema.nullish(),
 })
 export type TeamFields = z.infer<typeof teamFieldsSchema>

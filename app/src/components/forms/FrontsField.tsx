@@ -71,7 +71,7 @@ export function FrontsField({
                     subtitle={
                       front.active
                         ? undefined
-                        : t("organization.front.inactive")
+                        : t("organization.front.deactivated")
                     }
                     isChecked={checkedIds.includes(front.id)}
                     onPress={() => toggleFront(front.id)}

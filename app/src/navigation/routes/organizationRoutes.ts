@@ -1,1 +1,23 @@
-export const organizationRoutes = {}
+import { SupplierFormScreen } from "screens/organization/SupplierFormScreen/SupplierFormScreen"
+import { SuppliersScreen } from "screens/organization/SuppliersScreen/SuppliersScreen"
+import { TeamFormScreen } from "screens/organization/TeamFormScreen/TeamFormScreen"
+
+import { useIsAdmin } from "../conditions"
+
+export const organizationRoutes = {
+  TeamForm: {
+    if: useIsAdmin,
+    screen: TeamFormScreen,
+    linking: "equipes/cadastro",
+  },
+  Suppliers: {
+    if: useIsAdmin,
+    screen: SuppliersScreen,
+    linking: "restaurantes",
+  },
+  SupplierForm: {
+    if: useIsAdmin,
+    screen: SupplierFormScreen,
+    linking: "restaurantes/cadastro",
+  },
+}

@@ -1,0 +1,101 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import type { Supplier, SupplierFields } from "@matula/domain/suppliers/schemas"
+import { Form } from "components/forms/Form"
+import { FormTextField } from "components/forms/FormTextField"
+import { FrontsField } from "components/forms/FrontsField"
+import type { ReactElement } from "react"
+import { useForm } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import type { Organization, SupplierWithUsers } from "services/api/organization"
+import {
+  useCreateSupplierMutation,
+  useUpdateSupplierMutation,
+} from "services/api/suppliers"
+
+import { DeactivateButton } from "../../components/DeactivateButton"
+import { InactiveNotice } from "../../components/InactiveNotice"
+import { supplierFormSchema, toFormValues } from "../supplierFormSchema"
+import { OwnPriceFields } from "./OwnPriceFields"
+
+type SupplierFormProps = {
+  organization: Organization
+  supplier: SupplierWithUsers | undefined
+  /** The front that a new supplier serves. */
+  initialFrontId: string | undefined
+}
+
+export function SupplierForm({
+  organization: { companyId },
+  supplier,
+  initialFrontId,
+}: SupplierFormProps): ReactElement {
+  const { t } = useTranslation()
+  const [createSupplier] = useCreateSupplierMutation()
+  const [updateSupplier] = useUpdateSupplierMutation()
+  const form = useForm({
+    resolver: zodResolver(supplierFormSchema),
+    values: toFormValues(
+      supplier ?? { frontIds: initialFrontId ? [initialFrontId] : undefined }
+    ),
+    resetOptions: { keepDirtyValues: true },
+  })
+
+  function saveSupplier(fields: SupplierFields): Promise<Supplier> {
+    return supplier
+      ? updateSupplier({ id: supplier.id, companyId, ...fields }).unwrap()
+      : createSupplier({ companyId, ...fields }).unwrap()
+  }
+
+  function setActive({ id }: Supplier, active: boolean): Promise<Supplier> {
+    return updateSupplier({ id, companyId, active }).unwrap()
+  }
+
+  return (
+    <Form
+      form={form}
+      submitLabel={
+        supplier ? t("common.save") : t("organization.supplier.create")
+      }
+      successMessage={t("organization.supplier.saved")}
+      errorFields={{ shared_supplier_name: "name" }}
+      onSubmit={saveSupplier}
+    >
+      {supplier?.active === false && (
+        <InactiveNotice
+          kind="supplier"
+          onReactivate={() => setActive(supplier, true)}
+        />
+      )}
+      <FormTextField
+        name="name"
+        label={t("organization.supplier.name")}
+        autoCapitalize="words"
+        autoFocus={!supplier}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus("phone")}
+      />
+      <FormTextField
+        name="phone"
+        label={t("organization.supplier.phone")}
+        placeholder="(00) 00000-0000"
+        hint={t("organization.supplier.phoneHint")}
+        inputMode="tel"
+      />
+      <FrontsField
+        name="frontIds"
+        companyId={companyId}
+        label={t("organization.supplier.fronts")}
+        hint={t("organization.supplier.frontsHint")}
+      />
+      <OwnPriceFields companyId={companyId} />
+      {supplier?.active && (
+        <DeactivateButton
+          kind="supplier"
+          name={supplier.name}
+          onDeactivate={() => setActive(supplier, false)}
+        />
+      )}
+    </Form>
+  )
+}
