@@ -1,5 +1,6 @@
+import fastifyCompress from "@fastify/compress"
 import fastifyRateLimit from "@fastify/rate-limit"
-import Fastify, { type FastifyInstance, LogController } from "fastify"
+import type { FastifyInstance } from "fastify"
 
 import { registerAuditRoutes } from "./audit/routes"
 import { registerAuthentication } from "./auth/registerAuthentication"
@@ -11,7 +12,8 @@ import { registerEventRoutes } from "./events/routes"
 import { registerFrontRoutes } from "./fronts/routes"
 import { registerHealthRoutes } from "./health/routes"
 import { ApiError } from "./http/ApiError"
-import { handleError } from "./http/handleError"
+import { createHttpServer } from "./http/createHttpServer"
+import { registerSecurityHeaders } from "./http/registerSecurityHeaders"
 import { registerValidation } from "./http/registerValidation"
 import { registerImportRoutes } from "./imports/routes"
 import { registerMealHistoryRoutes } from "./mealHistory/routes"
@@ -31,6 +33,11 @@ async function registerApi(
   api: ApiServer,
   context: ServerContext
 ): Promise<void> {
+  // Responses hold personal data, so no HTTP cache keeps them after sign-out.
+  api.addHook("onRequest", async (_request, reply) => {
+    reply.header("cache-control", "no-store")
+  })
+  await api.register(fastifyCompress, { globalDecompression: false })
   registerAuthentication(api, context)
   await registerValidation(api)
   await api.register(fastifyRateLimit, {
@@ -63,27 +70,8 @@ async function registerApi(
 export async function buildServer(
   context: ServerContext
 ): Promise<FastifyInstance> {
-  const server = Fastify({
-    logger: { level: context.config.logLevel },
-    // The default request log has the query string: search text, signatures.
-    logController: new LogController({ disableRequestLogging: true }),
-    frameworkErrors: handleError,
-  })
-
-  server.setErrorHandler(handleError)
-  server.setNotFoundHandler(() => {
-    throw new ApiError("not_found", { resource: "route" })
-  })
-  server.addHook("onResponse", async (request, reply) => {
-    request.log.info({
-      method: request.method,
-      route: request.routeOptions.url,
-      statusCode: reply.statusCode,
-      durationMs: Math.round(reply.elapsedTime),
-      clientAddress: request.ip,
-    })
-  })
-
+  const server = createHttpServer(context.config)
+  await registerSecurityHeaders(server)
   await server.register((api) => registerApi(api.withTypeProvider(), context), {
     prefix: "/api",
   })

@@ -3,13 +3,22 @@ import { systemClock } from "./clock"
 import { ConfigError, parseConfig } from "./config"
 import { createDatabase } from "./database/createDatabase"
 import { migrateDatabase } from "./database/migrateDatabase"
+import { closeServer } from "./http/closeServer"
 import { registerWebApp } from "./http/registerWebApp"
 import { registerJobs } from "./jobs/registerJobs"
 import { createSmtpMailer } from "./mail/createSmtpMailer"
 
 const WEB_APP_DIRECTORY = new URL("../../app/dist", import.meta.url)
 
-async function startServer(): Promise<void> {
+/** The listeners stay, because npm forwards a signal that the group also gets. */
+function waitForStopSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => {
+    process.on("SIGTERM", resolve)
+    process.on("SIGINT", resolve)
+  })
+}
+
+async function runServer(): Promise<void> {
   const config = parseConfig(process.env)
   const db = createDatabase(config.databaseUrl)
   await migrateDatabase(db)
@@ -19,18 +28,16 @@ async function startServer(): Promise<void> {
   const server = await buildServer(context)
   registerJobs(server, context)
   await registerWebApp(server, WEB_APP_DIRECTORY)
+  const stopSignal = waitForStopSignal()
   await server.listen({ host: config.host, port: config.port })
 
-  async function stopServer(): Promise<void> {
-    await server.close()
-    await db.destroy()
-  }
-  process.once("SIGTERM", stopServer)
-  process.once("SIGINT", stopServer)
+  server.log.info(`Received ${await stopSignal}; shutting down`)
+  await closeServer(server)
+  await db.destroy()
 }
 
 try {
-  await startServer()
+  await runServer()
 } catch (error) {
   console.error(error instanceof ConfigError ? error.message : error)
   process.exit(1)

@@ -3,20 +3,16 @@ import nodemailer from "nodemailer"
 import type { Config } from "../config"
 import type { Mailer } from "./Mailer"
 
-// Below the app's 15 s request timeout, so that the user sees the cause.
-const SMTP_TIMEOUT_MS = 8000
+// For the whole exchange, and below the app's 15 s request timeout, so that the
+// user sees the cause.
+const SEND_TIMEOUT_MS = 8000
 
 export function createSmtpMailer({ smtpUrl, mailFrom }: Config): Mailer {
-  const transport = nodemailer.createTransport({
-    url: smtpUrl,
-    dnsTimeout: SMTP_TIMEOUT_MS,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  })
+  const transport = nodemailer.createTransport(smtpUrl)
   return {
     async sendMail(message) {
-      await transport.sendMail({ from: mailFrom, ...message })
+      const signal = AbortSignal.timeout(SEND_TIMEOUT_MS)
+      await transport.sendMail({ from: mailFrom, ...message, signal })
     },
   }
 }

@@ -1,0 +1,52 @@
+import { millisecondsInMinute } from "date-fns/constants"
+import Fastify, {
+  type FastifyInstance,
+  type FastifyRequest,
+  LogController,
+} from "fastify"
+
+import type { Config } from "../config"
+import { ApiError } from "./ApiError"
+import { handleError } from "./handleError"
+import { serializeError } from "./serializeError"
+
+// Time to receive a request; a photo uploads slowly on a weak signal.
+const REQUEST_TIMEOUT_MS = 5 * millisecondsInMinute
+
+/** The route pattern, because a URL has search text or a photo's signature. */
+function serializeRequest(request: FastifyRequest): Record<string, unknown> {
+  return {
+    method: request.method,
+    route: request.routeOptions.url,
+    clientAddress: request.ip,
+  }
+}
+
+/** A Fastify instance with logging and error responses, and without routes. */
+export function createHttpServer(config: Config): FastifyInstance {
+  const server = Fastify({
+    logger: {
+      level: config.logLevel,
+      serializers: { err: serializeError, req: serializeRequest },
+    },
+    logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: handleError,
+    trustProxy: config.trustedProxies,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // During shutdown, a request on a connection that is still open is served.
+    return503OnClosing: false,
+  })
+
+  server.setErrorHandler(handleError)
+  server.setNotFoundHandler(() => {
+    throw new ApiError("not_found", { resource: "route" })
+  })
+  server.addHook("onResponse", async (request, reply) => {
+    request.log.info({
+      ...serializeRequest(request),
+      statusCode: reply.statusCode,
+      durationMs: Math.round(reply.elapsedTime),
+    })
+  })
+  return server
+}
