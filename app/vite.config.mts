@@ -3,6 +3,8 @@ import path from "node:path"
 import react from "@vitejs/plugin-react"
 import { defineConfig } from "vite"
 
+import { precompressAssets } from "./precompressAssets.mjs"
+
 // `.web.*` selects the browser files of the React Native libraries.
 const extensions = [
   ".web.tsx",
@@ -16,10 +18,14 @@ const extensions = [
 ]
 // Those libraries publish JSX in `.js` files.
 const moduleTypes = { ".js": "jsx" } as const
+// These lack `sideEffects: false`, which keeps the calendar's unused agenda and
+// timeline in the bundle, with Moment and all of Lodash.
+const calendarPackages =
+  /node_modules.(react-native-calendars|recyclerlistview|moment|lodash)\b/
 
 export default defineConfig(({ mode }) => ({
   root: path.join(import.meta.dirname, "web"),
-  plugins: [react()],
+  plugins: [react(), precompressAssets()],
   define: { __DEV__: mode === "development", global: "globalThis" },
   resolve: {
     alias: { "react-native": "react-native-web" },
@@ -32,6 +38,11 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 2500,
-    rolldownOptions: { moduleTypes },
+    rolldownOptions: {
+      moduleTypes,
+      treeshake: {
+        moduleSideEffects: [{ test: calendarPackages, sideEffects: false }],
+      },
+    },
   },
 }))

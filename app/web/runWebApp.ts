@@ -1,3 +1,4 @@
+import "./configureZod"
 import "./styles.css"
 
 import { createWebServices } from "platform/web/createWebServices"

@@ -3,6 +3,9 @@ import which from "which"
 
 const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"]
 
+/** Resolves to loopback. Like a LAN address, it is not a secure context. */
+export const INSECURE_HOSTNAME = "matula.test"
+
 export const phoneOptions = {
   viewport: { width: 360, height: 780 },
   hasTouch: true,
@@ -21,5 +24,13 @@ export function getLaunchOptions(): LaunchOptions {
   if (!executablePath) {
     throw new Error("Chromium is not on PATH: install it or set CHROMIUM_PATH")
   }
-  return { executablePath, args: ["--disable-gpu", "--disable-quic"] }
+  return {
+    executablePath,
+    args: [
+      "--disable-gpu",
+      "--disable-quic",
+      "--no-proxy-server",
+      `--host-resolver-rules=MAP ${INSECURE_HOSTNAME} 127.0.0.1`,
+    ],
+  }
 }

@@ -61,6 +61,14 @@ export const test = baseTest.extend<TestFixtures, { backend: Backend }>({
           problems.push(message.text())
         }
       })
+      // Chromium does not log a violation whose exception the page catches.
+      await context.addInitScript(() =>
+        document.addEventListener("securitypolicyviolation", (event) =>
+          console.error(
+            `${event.violatedDirective} blocked ${event.blockedURI}`
+          )
+        )
+      )
       const page = await context.newPage()
       await page.goto("/")
       return page
