@@ -1,8 +1,33 @@
+import { Caption } from "components/display/Caption"
+import { QueryContent } from "components/feedback/QueryContent"
+import { ScrollBody } from "components/layout/ScrollBody"
 import { TabScreen } from "components/layout/TabScreen"
+import { useSelectedCompany } from "hooks/useSelectedCompany"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
+import { useGetSettingsQuery } from "services/api/settings"
+
+import { OrderExample } from "../components/OrderExample"
+import { GeneralRows } from "./components/GeneralRows"
+import { OrderTypeRows } from "./components/OrderTypeRows"
+import { PricesCard } from "./components/PricesCard"
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation()
-  return <TabScreen title={t("tabs.Settings")}>{null}</TabScreen>
+  const query = useGetSettingsQuery(useSelectedCompany().id)
+  return (
+    <TabScreen title={t("settings.title")}>
+      <QueryContent query={query}>
+        {(settings) => (
+          <ScrollBody onRefresh={query.refetch}>
+            <PricesCard pricesCents={settings.pricesCents} />
+            <GeneralRows settings={settings} />
+            <OrderTypeRows settings={settings} />
+            <OrderExample settings={settings} />
+            <Caption>{t("settings.onlyNewOrders")}</Caption>
+          </ScrollBody>
+        )}
+      </QueryContent>
+    </TabScreen>
+  )
 }
