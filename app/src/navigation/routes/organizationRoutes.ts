@@ -1,3 +1,4 @@
+import { FrontFormScreen } from "screens/organization/FrontFormScreen/FrontFormScreen"
 import { SupplierFormScreen } from "screens/organization/SupplierFormScreen/SupplierFormScreen"
 import { SuppliersScreen } from "screens/organization/SuppliersScreen/SuppliersScreen"
 import { TeamFormScreen } from "screens/organization/TeamFormScreen/TeamFormScreen"
@@ -5,6 +6,11 @@ import { TeamFormScreen } from "screens/organization/TeamFormScreen/TeamFormScre
 import { useIsAdmin } from "../conditions"
 
 export const organizationRoutes = {
+  FrontForm: {
+    if: useIsAdmin,
+    screen: FrontFormScreen,
+    linking: "frentes/cadastro",
+  },
   TeamForm: {
     if: useIsAdmin,
     screen: TeamFormScreen,
