@@ -1,6 +1,14 @@
 import * as z from "zod"
 
-export const AUDIT_KINDS = [
+import { dateSchema } from "../api/fields"
+import {
+  createFilterSchema,
+  idFilterSchema,
+  pageQuerySchema,
+  searchTextSchema,
+} from "../api/lists"
+
+const auditKindSchema = z.enum([
   "settings",
   "front",
   "team",
@@ -8,16 +16,40 @@ export const AUDIT_KINDS = [
   "supplier",
   "membership",
   "import",
-] as const
-export type AuditKind = (typeof AUDIT_KINDS)[number]
+])
+export type AuditKind = z.infer<typeof auditKindSchema>
 
-export const AUDIT_ACTIONS = ["created", "updated", "removed"] as const
-export type AuditAction = (typeof AUDIT_ACTIONS)[number]
+const auditActionSchema = z.enum(["created", "updated", "removed"])
+export type AuditAction = z.infer<typeof auditActionSchema>
 
 /** The label and the values are pt-BR text, frozen when the change is made. */
-export const fieldChangeSchema = z.object({
+const fieldChangeSchema = z.object({
   label: z.string(),
   oldValue: z.string().nullable(),
   newValue: z.string().nullable(),
 })
 export type FieldChange = z.infer<typeof fieldChangeSchema>
+
+export const auditEntrySchema = z.object({
+  id: z.number(),
+  companyId: z.string(),
+  userId: z.string(),
+  userName: z.string(),
+  kind: auditKindSchema,
+  action: auditActionSchema,
+  subjectId: z.string(),
+  subjectName: z.string(),
+  changes: z.array(fieldChangeSchema),
+  at: z.string(),
+})
+export type AuditEntry = z.infer<typeof auditEntrySchema>
+
+export const auditQuerySchema = pageQuerySchema.extend({
+  companyId: idFilterSchema,
+  kind: createFilterSchema(auditKindSchema),
+  startDate: dateSchema.optional(),
+  endDate: dateSchema.optional(),
+  /** The record's name, the user's name, or a changed field or value. */
+  searchText: searchTextSchema,
+})
+export type AuditQuery = z.infer<typeof auditQuerySchema>

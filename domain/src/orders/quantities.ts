@@ -45,6 +45,15 @@ export function calculateOrderQuantities(
   }
 }
 
+/** Each person in an order gets one portion of each meal that it includes. */
+export function getQuantitiesPerPerson(order: MealQuantities): MealQuantities {
+  return {
+    coffeeQty: Math.min(order.coffeeQty, 1),
+    lunchQty: Math.min(order.lunchQty, 1),
+    dinnerQty: Math.min(order.dinnerQty, 1),
+  }
+}
+
 export function getMealQuantity(
   quantities: MealQuantities,
   meal: Meal

@@ -1,5 +1,6 @@
 import { addDays } from "date-fns/addDays"
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays"
+import { getDaysInMonth } from "date-fns/getDaysInMonth"
 import { lightFormat } from "date-fns/lightFormat"
 import { parseISO } from "date-fns/parseISO"
 
@@ -22,6 +23,13 @@ export function addCalendarDays(date: string, dayCount: number): string {
 
 export function getMonthStart(date: string): string {
   return `${date.slice(0, 7)}-01`
+}
+
+/** The whole month that contains `date`. */
+export function getMonthPeriod(date: string): Period {
+  const startDate = getMonthStart(date)
+  const dayCount = getDaysInMonth(parseISO(date))
+  return { startDate, endDate: addCalendarDays(startDate, dayCount - 1) }
 }
 
 export function countPeriodDays({ startDate, endDate }: Period): number {

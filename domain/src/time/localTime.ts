@@ -1,4 +1,4 @@
-const TIME_ZONE = "America/Sao_Paulo"
+export const TIME_ZONE = "America/Sao_Paulo"
 const MILLISECONDS_PER_MINUTE = 60_000
 
 /** A wall-clock reading in America/Sao_Paulo. */

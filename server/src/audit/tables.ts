@@ -17,5 +17,6 @@ export type AuditTables = {
     subjectName: string
     changes: JSONColumnType<FieldChange[]>
     at: Date
+    searchKey: GeneratedAlways<string>
   }
 }

@@ -1,4 +1,6 @@
 import { splitSearchTerms } from "@matula/domain/text/search"
+import type { Period } from "@matula/domain/time/calendar"
+import { TIME_ZONE } from "@matula/domain/time/localTime"
 import { type Expression, expressionBuilder, sql, type SqlBool } from "kysely"
 
 import type { Tables } from "./tables"
@@ -25,6 +27,17 @@ export function matchAny(
 /** Matches `value`. An omitted filter matches every row. */
 export function matchEqual(column: ColumnName, value: unknown): Condition {
   return value === undefined ? sql`TRUE` : sql`${sql.ref(column)} = ${value}`
+}
+
+/** Matches a timestamptz column by its date in America/Sao_Paulo. */
+export function matchInstantInPeriod(
+  column: ColumnName,
+  { startDate = "-infinity", endDate = "infinity" }: Partial<Period>
+): Condition {
+  return sql`(
+    ${sql.ref(column)} >= ${startDate}::date::timestamp AT TIME ZONE ${TIME_ZONE}
+    AND ${sql.ref(column)} < (${endDate}::date + 1)::timestamp AT TIME ZONE ${TIME_ZONE}
+  )`
 }
 
 /** Matches a search key column that contains every term of `searchText`. */

@@ -1,6 +1,26 @@
+import { idParamsSchema } from "@matula/domain/api/parameters"
+import {
+  mealHistoryQuerySchema,
+  mealHistorySchema,
+} from "@matula/domain/mealHistory/schemas"
+
 import type { ApiServer, ServerContext } from "../context"
+import { getMealHistory } from "./getMealHistory"
 
 export function registerMealHistoryRoutes(
-  _api: ApiServer,
-  _context: ServerContext
-): void {}
+  api: ApiServer,
+  { db }: ServerContext
+): void {
+  api.get(
+    "/employees/:id/meal-history",
+    {
+      config: { permission: "readReports" },
+      schema: {
+        params: idParamsSchema,
+        querystring: mealHistoryQuerySchema,
+        response: { 200: mealHistorySchema },
+      },
+    },
+    ({ scope, params, query }) => getMealHistory(db, scope, params.id, query)
+  )
+}

@@ -12,8 +12,15 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       subject_id uuid NOT NULL,
       subject_name text NOT NULL,
       changes jsonb NOT NULL,
-      at timestamptz NOT NULL
+      -- Milliseconds, the precision of a page's cursor.
+      at timestamptz(3) NOT NULL,
+      search_key text COLLATE "C" NOT NULL GENERATED ALWAYS AS (
+        to_search_key(
+          subject_name || ' ' || user_name || ' '
+            || jsonb_path_query_array(changes, '$[*].* ? (@ != null)')::text
+        )
+      ) STORED
     );
-    CREATE INDEX ON audit_entries (company_id, id);
+    CREATE INDEX ON audit_entries (company_id, at, id);
   `.execute(db)
 }

@@ -1,0 +1,77 @@
+import * as z from "zod"
+
+import { dateSchema } from "../api/fields"
+import { MAX_REPORT_DAYS } from "../limits"
+import { orderSummarySchema } from "../orders/schemas"
+import { countPeriodDays } from "../time/calendar"
+
+export const mealHistoryQuerySchema = z
+  .object({ startDate: dateSchema, endDate: dateSchema })
+  .superRefine((period, context) => {
+    const dayCount = countPeriodDays(period)
+    if (dayCount < 1) {
+      context.addIssue("A data final não pode ser anterior à inicial.")
+    }
+    if (dayCount > MAX_REPORT_DAYS) {
+      context.addIssue(`O período pode ter até ${MAX_REPORT_DAYS} dias.`)
+    }
+  })
+
+/** One person's share of an order: each quantity is 0 or 1. */
+const mealHistoryEntrySchema = orderSummarySchema
+  .pick({
+    orderNumber: true,
+    serviceDate: true,
+    type: true,
+    status: true,
+    teamId: true,
+    teamName: true,
+    frontName: true,
+    supplierName: true,
+    coffeeQty: true,
+    lunchQty: true,
+    dinnerQty: true,
+    totalCents: true,
+  })
+  .extend({
+    orderId: z.string(),
+    /** The person belonged to a team other than the ordering one. */
+    isGuest: z.boolean(),
+  })
+export type MealHistoryEntry = z.infer<typeof mealHistoryEntrySchema>
+
+/** Cancelled orders count only in `cancelledOrderCount`. */
+const mealTotalsSchema = z.object({
+  orderCount: z.number(),
+  cancelledOrderCount: z.number(),
+  coffeeQty: z.number(),
+  lunchQty: z.number(),
+  dinnerQty: z.number(),
+  totalCents: z.number(),
+  notPickedUpCents: z.number(),
+  byTeam: z.array(
+    z.object({
+      teamId: z.string(),
+      teamName: z.string(),
+      orderCount: z.number(),
+      totalCents: z.number(),
+    })
+  ),
+})
+export type MealTotals = z.infer<typeof mealTotalsSchema>
+
+export const mealHistorySchema = z.object({
+  employee: z.object({
+    fullName: z.string(),
+    registration: z.string(),
+    /** Both are null for a caller who may not read the employee's record. */
+    teamName: z.string().nullable(),
+    active: z.boolean().nullable(),
+  }),
+  /** The date of the person's latest order in scope, in any period. */
+  lastServiceDate: z.string().nullable(),
+  totals: mealTotalsSchema,
+  /** Latest first. */
+  entries: z.array(mealHistoryEntrySchema),
+})
+export type MealHistory = z.infer<typeof mealHistorySchema>
