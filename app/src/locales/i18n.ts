@@ -9,6 +9,7 @@ import { common } from "./pt-BR/common"
 import { dashboard } from "./pt-BR/dashboard"
 import { employees } from "./pt-BR/employees"
 import { imports } from "./pt-BR/imports"
+import { mealHistory } from "./pt-BR/mealHistory"
 import { memberships } from "./pt-BR/memberships"
 import { notifications } from "./pt-BR/notifications"
 import { orders } from "./pt-BR/orders"
@@ -27,6 +28,7 @@ const translation = {
   dashboard,
   employees,
   imports,
+  mealHistory,
   memberships,
   notifications,
   orders,

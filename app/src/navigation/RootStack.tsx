@@ -9,6 +9,7 @@ import { useHasCompany, useIsSignedOut, useNeedsCompany } from "./conditions"
 import { HomeTabs } from "./HomeTabs"
 import { dashboardRoutes } from "./routes/dashboardRoutes"
 import { employeeRoutes } from "./routes/employeeRoutes"
+import { historyRoutes } from "./routes/historyRoutes"
 import { orderRoutes } from "./routes/orderRoutes"
 import { organizationRoutes } from "./routes/organizationRoutes"
 import { ratingRoutes } from "./routes/ratingRoutes"
@@ -40,6 +41,7 @@ export const RootStack = createNativeStackNavigator({
         Home: HomeTabs,
         Profile: { screen: ProfileScreen, linking: "conta" },
         ...orderRoutes,
+        ...historyRoutes,
         ...ratingRoutes,
         ...dashboardRoutes,
         ...reportRoutes,

@@ -1,1 +1,40 @@
-export const audit = {} as const
+export const audit = {
+  title: "Histórico de alterações",
+  search: "Buscar nome, campo ou valor",
+  kindFilter: "Tipo",
+  byUser: "{{summary}} por {{userName}}",
+  changedFrom: "de {{oldValue}} para",
+  noValue: "(em branco)",
+  kinds: {
+    settings: "Ajustes",
+    employee: "Funcionários",
+    import: "Importações",
+    team: "Equipes",
+    front: "Frentes",
+    supplier: "Restaurantes",
+    membership: "Acessos",
+  },
+  // The entry's action is the i18next context.
+  summaries: {
+    settings_updated: "Ajustes alterados",
+    employee_updated: "Funcionário alterado",
+    employee_created: "Funcionário cadastrado",
+    import_created: "Planilha importada",
+    team_updated: "Equipe alterada",
+    team_created: "Equipe criada",
+    front_updated: "Frente alterada",
+    front_created: "Frente criada",
+    supplier_updated: "Restaurante alterado",
+    supplier_created: "Restaurante cadastrado",
+    membership_updated: "Acesso alterado",
+    membership_created: "Acesso concedido",
+    membership_removed: "Acesso removido",
+  },
+  empty: {
+    title: "Nenhuma alteração ainda",
+    message:
+      "Cada mudança em preços, cadastros e acessos fica registrada aqui, com quem fez e quando.",
+    filteredTitle: "Nenhuma alteração encontrada",
+    filteredMessage: "Tente outra busca, outro tipo ou outro período.",
+  },
+} as const

@@ -1,0 +1,29 @@
+import type { FieldChange } from "@matula/domain/audit/schemas"
+import { Caption } from "components/display/Caption"
+import { Text } from "components/display/Text"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { styles } from "../styles"
+
+export function FieldChangeRow({
+  change,
+}: {
+  change: FieldChange
+}): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <View style={styles.fields}>
+      <Caption color="text">{change.label}</Caption>
+      <Caption>
+        {t("audit.changedFrom", {
+          oldValue: change.oldValue ?? t("audit.noValue"),
+        })}{" "}
+        <Text variant="captionStrong">
+          {change.newValue ?? t("audit.noValue")}
+        </Text>
+      </Caption>
+    </View>
+  )
+}

@@ -1,0 +1,28 @@
+import type { MealHistory } from "@matula/domain/mealHistory/schemas"
+import { Avatar } from "components/display/Avatar"
+import { Tag } from "components/display/Tag"
+import { RowContent } from "components/lists/RowContent"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { joinDetails } from "utils/joinDetails"
+
+export function EmployeeHeading({
+  employee: { fullName, registration, teamName, active },
+}: Pick<MealHistory, "employee">): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <RowContent
+      leading={<Avatar name={fullName} />}
+      title={fullName}
+      subtitle={joinDetails(
+        t("common.registration", { registration }),
+        active && teamName
+      )}
+      trailing={
+        active === false && (
+          <Tag tone="neutral" label={t("mealHistory.deactivated")} />
+        )
+      }
+    />
+  )
+}
