@@ -10,6 +10,7 @@ import { HomeTabs } from "./HomeTabs"
 import { dashboardRoutes } from "./routes/dashboardRoutes"
 import { employeeRoutes } from "./routes/employeeRoutes"
 import { historyRoutes } from "./routes/historyRoutes"
+import { membershipRoutes } from "./routes/membershipRoutes"
 import { orderRoutes } from "./routes/orderRoutes"
 import { organizationRoutes } from "./routes/organizationRoutes"
 import { ratingRoutes } from "./routes/ratingRoutes"
@@ -47,6 +48,7 @@ export const RootStack = createNativeStackNavigator({
         ...reportRoutes,
         ...employeeRoutes,
         ...organizationRoutes,
+        ...membershipRoutes,
         ...settingsRoutes,
       },
     },

@@ -32,11 +32,12 @@ export const settings = {
     ice: "{{liters}} de gelo em {{bottles}}",
     incomplete: "Preencha os campos para ver um pedido de exemplo.",
   },
-  company: {
-    title: "Empresa",
-    suppliers: "Restaurantes",
-    suppliersHint: "Telefones, frentes e preços próprios",
-    auditLog: "Histórico de alterações",
-    auditLogHint: "Quem mudou o quê, e quando",
+  suppliers: {
+    title: "Restaurantes",
+    summary: "Telefones, frentes e preços próprios",
+  },
+  auditLog: {
+    title: "Histórico de alterações",
+    summary: "Quem mudou o quê, e quando",
   },
 } as const

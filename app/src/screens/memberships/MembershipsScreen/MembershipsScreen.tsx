@@ -1,8 +1,34 @@
+import { useNavigation } from "@react-navigation/native"
+import { Button } from "components/controls/Button"
+import { QueryContent } from "components/feedback/QueryContent"
+import { Footer } from "components/layout/Footer"
 import { TabScreen } from "components/layout/TabScreen"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
+import { useOrganizationQuery } from "screens/organization/useOrganizationQuery"
+
+import { MembershipList } from "./components/MembershipList"
 
 export function MembershipsScreen(): ReactElement {
   const { t } = useTranslation()
-  return <TabScreen title={t("tabs.Memberships")}>{null}</TabScreen>
+  const navigation = useNavigation()
+  const query = useOrganizationQuery()
+  return (
+    <TabScreen title={t("memberships.title")}>
+      <QueryContent query={query}>
+        {(organization) => (
+          <MembershipList
+            organization={organization}
+            onRefresh={query.refetch}
+          />
+        )}
+      </QueryContent>
+      <Footer>
+        <Button
+          label={t("memberships.add")}
+          onPress={() => navigation.navigate("MembershipForm")}
+        />
+      </Footer>
+    </TabScreen>
+  )
 }

@@ -4,6 +4,7 @@ import { useNavigation } from "@react-navigation/native"
 import { Icon } from "components/display/Icon"
 import { ListRow } from "components/lists/ListRow"
 import Snowflake from "lucide-react-native/icons/snowflake"
+import Store from "lucide-react-native/icons/store"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -25,6 +26,12 @@ export function GeneralRows({
           bottle: formatLiters(settings.bottleLiters),
         })}
         onPress={() => navigation.navigate("IceForm")}
+      />
+      <ListRow
+        leading={<Icon icon={Store} />}
+        title={t("settings.suppliers.title")}
+        subtitle={t("settings.suppliers.summary")}
+        onPress={() => navigation.navigate("Suppliers")}
       />
     </View>
   )

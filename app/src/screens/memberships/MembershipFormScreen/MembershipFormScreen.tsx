@@ -1,0 +1,86 @@
+import { type Role, ROLES } from "@matula/domain/access/roles"
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
+import { QueryContent } from "components/feedback/QueryContent"
+import { StackScreen } from "components/layout/StackScreen"
+import { type ReactElement, useEffect, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { MissingRecord } from "screens/organization/components/MissingRecord"
+import { useOrganizationQuery } from "screens/organization/useOrganizationQuery"
+import type { Organization } from "services/api/organization"
+
+import { MembershipForm } from "./components/MembershipForm"
+import { RemoveMembershipButton } from "./components/RemoveMembershipButton"
+import type { MembershipFormValues } from "./membershipFormSchema"
+
+/** `role` and `supplierId` preset a new membership. */
+type RouteParams = { membershipId?: string; role?: Role; supplierId?: string }
+
+/** The params may come from a typed URL, so an unknown value presets nothing. */
+function buildNewValues(
+  { companyId, suppliers }: Organization,
+  params: RouteParams
+): MembershipFormValues {
+  return {
+    companyId,
+    name: "",
+    email: "",
+    role: ROLES.find((role) => role === params.role) ?? null,
+    frontIds: null,
+    supplierId:
+      suppliers.find(({ id }) => id === params.supplierId)?.id ?? null,
+  }
+}
+
+export function MembershipFormScreen({
+  route: { params = {} },
+}: StaticScreenProps<RouteParams | undefined>): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const query = useOrganizationQuery()
+  const [isRemoved, setIsRemoved] = useState(false)
+
+  // In an effect, so that the form and its discard guard have unmounted first.
+  useEffect(() => {
+    if (isRemoved) {
+      navigation.goBack()
+    }
+  }, [isRemoved, navigation])
+
+  function renderForm(organization: Organization): ReactElement {
+    if (!params.membershipId) {
+      const values = buildNewValues(organization, params)
+      return <MembershipForm organization={organization} values={values} />
+    }
+    const membership = organization.memberships.find(
+      ({ id }) => id === params.membershipId
+    )
+    if (!membership) {
+      return <MissingRecord isFetching={query.isFetching} />
+    }
+    return (
+      <MembershipForm
+        organization={organization}
+        values={membership}
+        membership={membership}
+      >
+        <RemoveMembershipButton
+          organization={organization}
+          membership={membership}
+          onRemoved={() => setIsRemoved(true)}
+        />
+      </MembershipForm>
+    )
+  }
+
+  return (
+    <StackScreen
+      title={
+        params.membershipId
+          ? t("memberships.form.editTitle")
+          : t("memberships.add")
+      }
+    >
+      {!isRemoved && <QueryContent query={query}>{renderForm}</QueryContent>}
+    </StackScreen>
+  )
+}

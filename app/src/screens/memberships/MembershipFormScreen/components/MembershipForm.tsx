@@ -1,0 +1,144 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import { ROLES } from "@matula/domain/access/roles"
+import { roleLabels } from "@matula/domain/format/labels"
+import type {
+  Membership,
+  NewMembership,
+} from "@matula/domain/memberships/schemas"
+import { Text } from "components/display/Text"
+import { Notice } from "components/feedback/Notice"
+import { Field } from "components/forms/Field"
+import { Form } from "components/forms/Form"
+import { FormSelectField } from "components/forms/FormSelectField"
+import { FormTextField } from "components/forms/FormTextField"
+import { FrontsField } from "components/forms/FrontsField"
+import { useCurrentUser } from "hooks/useCurrentUser"
+import type { ReactElement, ReactNode } from "react"
+import { useForm, useWatch } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import {
+  useCreateMembershipMutation,
+  useUpdateMembershipMutation,
+} from "services/api/memberships"
+import type { Organization } from "services/api/organization"
+
+import {
+  membershipFormSchema,
+  type MembershipFormValues,
+} from "../membershipFormSchema"
+import { SupplierField } from "./SupplierField"
+import { UnassignedTeamsNotice } from "./UnassignedTeamsNotice"
+
+type MembershipFormProps = {
+  organization: Organization
+  values: MembershipFormValues
+  /** Omitted for a new membership. */
+  membership?: Membership
+  /** Shown below the fields. */
+  children?: ReactNode
+}
+
+export function MembershipForm({
+  organization,
+  values,
+  membership,
+  children,
+}: MembershipFormProps): ReactElement {
+  const { t } = useTranslation()
+  const isCurrentUser = useCurrentUser().id === membership?.userId
+  const [createMembership] = useCreateMembershipMutation()
+  const [updateMembership] = useUpdateMembershipMutation()
+  const form = useForm({
+    resolver: zodResolver(membershipFormSchema),
+    values,
+    resetOptions: { keepDirtyValues: true },
+  })
+  const [role, frontIds] = useWatch({
+    control: form.control,
+    name: ["role", "frontIds"],
+  })
+
+  function saveMembership(fields: NewMembership): Promise<Membership> {
+    return membership
+      ? updateMembership({ id: membership.id, ...fields }).unwrap()
+      : createMembership(fields).unwrap()
+  }
+
+  return (
+    <Form
+      form={form}
+      submitLabel={membership ? t("common.save") : t("memberships.form.grant")}
+      successMessage={
+        membership ? t("memberships.form.saved") : t("memberships.form.granted")
+      }
+      errorFields={{
+        duplicate_membership: "email",
+        last_administrator: "role",
+      }}
+      onSubmit={saveMembership}
+    >
+      <FormTextField
+        name="name"
+        label={t("memberships.form.name")}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoFocus={!membership}
+        enterKeyHint={membership ? "done" : "next"}
+        onSubmitEditing={() => form.setFocus("email")}
+      />
+      {membership ? (
+        <Field
+          label={t("memberships.form.email")}
+          hint={t("memberships.form.fixedEmailHint")}
+        >
+          <Text selectable>{membership.email}</Text>
+        </Field>
+      ) : (
+        <FormTextField
+          name="email"
+          label={t("memberships.form.email")}
+          hint={t("memberships.form.emailHint")}
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+      )}
+      <FormSelectField
+        name="role"
+        label={t("memberships.form.role")}
+        hint={role ? t(`memberships.roleDescriptions.${role}`) : undefined}
+        options={ROLES.map((value) => ({
+          value,
+          label: roleLabels[value],
+          description: t(`memberships.roleDescriptions.${value}`),
+        }))}
+      />
+      {isCurrentUser && role !== "admin" && (
+        <Notice message={t("memberships.form.leavingAdmin")} />
+      )}
+      {role === "restaurant" && (
+        <SupplierField
+          suppliers={organization.suppliers.filter(
+            ({ id, active }) => active || id === values.supplierId
+          )}
+        />
+      )}
+      {role && role !== "admin" && (
+        <FrontsField
+          name="frontIds"
+          companyId={organization.companyId}
+          label={t("memberships.form.fronts")}
+        />
+      )}
+      {membership && role && frontIds && (
+        <UnassignedTeamsNotice
+          teams={organization.teams}
+          userId={membership.userId}
+          newAccess={{ role, frontIds }}
+        />
+      )}
+      {children}
+    </Form>
+  )
+}
