@@ -18,6 +18,15 @@ export default defineConfig({
       },
       {
         test: {
+          name: "faults",
+          dir: "e2e/faults",
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+          expect: { poll: { timeout: 15_000 } },
+        },
+      },
+      {
+        test: {
           name: "android",
           dir: "e2e/android",
           testTimeout: 600_000,

@@ -10,7 +10,8 @@ export type TemporaryDatabase = {
   drop: () => Promise<void>
 }
 
-async function executeStatement(
+/** Runs `statement` in the development server's `postgres` database. */
+export async function executeStatement(
   statement: string,
   parameters: string[] = []
 ): Promise<pg.QueryResult> {

@@ -28,6 +28,16 @@ export function callApi(
   })
 }
 
+/** Requests a sign-in code with the app's timeout of 15 s. */
+export function requestCode({ origin }: { origin: string }, email: string) {
+  return fetch(`${origin}/api/auth/code`, {
+    method: "POST",
+    headers: { "content-type": "application/json" },
+    body: JSON.stringify({ email }),
+    signal: AbortSignal.timeout(15_000),
+  })
+}
+
 type OrderOptions = Partial<OrderSubmission> & {
   status?: OrderStatus
   /** The time of the submit and of each step. It may be in the past. */

@@ -21,5 +21,13 @@ export async function startBackend() {
     await db.destroy()
     await database.drop()
   }
-  return { origin: server.origin, databaseUrl: database.url, db, smtp, stop }
+  return {
+    origin: server.origin,
+    outputLines: server.outputLines,
+    databaseName: database.name,
+    databaseUrl: database.url,
+    db,
+    smtp,
+    stop,
+  }
 }

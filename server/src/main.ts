@@ -29,7 +29,10 @@ async function runServer(): Promise<void> {
   registerJobs(server, context)
   await registerWebApp(server, WEB_APP_DIRECTORY)
   const stopSignal = waitForStopSignal()
-  await server.listen({ host: config.host, port: config.port })
+  const { host, port } = config
+  await server.listen({ host, port }).catch((cause: Error) => {
+    throw new ConfigError(`Cannot listen on HOST and PORT: ${cause.message}`)
+  })
 
   server.log.info(`Received ${await stopSignal}; shutting down`)
   await closeServer(server)

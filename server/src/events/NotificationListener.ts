@@ -8,6 +8,7 @@ type ListenerOptions = {
   databaseUrl: string
   channels: string[]
   onNotification: (channel: string, payload: string) => void
+  onConnect: () => void
   onDisconnect: (error: unknown) => void
 }
 
@@ -43,6 +44,7 @@ export class NotificationListener {
         await client.query(`LISTEN ${channel}`)
       }
       this.isListening = true
+      this.options.onConnect()
     } catch (error) {
       onError(error)
     }

@@ -11,14 +11,18 @@ import { closeCodes } from "./socketMessages"
 /** The `publish_access_change` trigger sends a user id on this channel. */
 const ACCESS_CHANNEL = "access_changes"
 const MAX_MESSAGE_BYTES = 4096
+// A phone without signal never answers a close frame, and would delay shutdown.
+const CLOSE_TIMEOUT_MS = 2000
 
 export async function registerEventRoutes(
   api: ApiServer,
   context: ServerContext
 ): Promise<void> {
-  await api.register(fastifyWebsocket, {
-    options: { maxPayload: MAX_MESSAGE_BYTES },
-  })
+  const options = {
+    maxPayload: MAX_MESSAGE_BYTES,
+    closeTimeout: CLOSE_TIMEOUT_MS,
+  }
+  await api.register(fastifyWebsocket, { options })
   const hub = new EventHub(context, api.log)
 
   async function handleNotification(
@@ -51,6 +55,7 @@ export async function registerEventRoutes(
         .then(() => handleNotification(channel, payload))
         .catch(closeAllSockets)
     },
+    onConnect: () => api.log.info("Event feed connected"),
     onDisconnect: closeAllSockets,
   })
   api.addHook("onReady", () => listener.connect())
