@@ -11,7 +11,7 @@ import { formatNumber } from "../format/numbers"
 
 const MAX_EMPLOYEES_PER_MOVE = 5000
 
-const teamIdSchema = z.string("Escolha a equipe.").pipe(idSchema)
+const teamIdSchema = z.guid("Escolha a equipe.").pipe(idSchema)
 
 export const employeeSchema = z.object({
   id: z.string(),

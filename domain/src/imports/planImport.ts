@@ -2,7 +2,6 @@ import type { Employee } from "../employees/schemas"
 import { toRegistrationKey } from "../employees/toRegistrationKey"
 import type { Team } from "../teams/schemas"
 import { normalizeText } from "../text/normalizeText"
-import { toSearchKey } from "../text/search"
 import {
   buildRejectedRow,
   checkFields,
@@ -11,6 +10,7 @@ import {
   describeUnavailableTeam,
 } from "./rejections"
 import type { ImportCounts, ImportRow, RejectedRow } from "./schemas"
+import { createTeamLookup } from "./teamNames"
 
 type CompanyRecords = {
   teams: Pick<Team, "id" | "name" | "active">[]
@@ -26,27 +26,6 @@ export type PlannedRow = ImportRow & {
 export type ImportPlan = ImportCounts & {
   acceptedRows: PlannedRow[]
   errors: RejectedRow[]
-}
-
-/**
- * Finds a team ignoring case, accents and spacing. Spacing decides only between
- * teams that differ in nothing else, such as "Turma 1 2" and "Turma 12".
- */
-function createTeamLookup<Team extends { name: string }>(
-  teams: Team[]
-): (teamName: string) => Team | undefined {
-  const teamsByKey = new Map(
-    teams.map((team) => [toSearchKey(team.name), team])
-  )
-  const teamsByUnspacedKey = new Map(
-    Array.from(teamsByKey, ([key, team]) => [key.replaceAll(" ", ""), team])
-  )
-  return (teamName) => {
-    const key = toSearchKey(teamName)
-    return (
-      teamsByKey.get(key) ?? teamsByUnspacedKey.get(key.replaceAll(" ", ""))
-    )
-  }
 }
 
 /** Pairs each row with its employee and with the rows of the same registration. */

@@ -79,21 +79,11 @@ const importCountsSchema = z.object({
 })
 export type ImportCounts = z.infer<typeof importCountsSchema>
 
-export const importResultSchema = importCountsSchema.extend({
+const importPreviewSchema = importCountsSchema.extend({
   errors: z.array(rejectedRowSchema),
-  /** Only in the response to a dry run. */
-  acceptedRows: z.array(acceptedRowSchema).optional(),
-  /** Absent from the response to a dry run. */
-  importJobId: z.string().optional(),
+  acceptedRows: z.array(acceptedRowSchema),
 })
-export type ImportPreview = ImportCounts & {
-  errors: RejectedRow[]
-  acceptedRows: AcceptedRow[]
-}
-export type ImportResult = ImportCounts & {
-  errors: RejectedRow[]
-  importJobId: string
-}
+export type ImportPreview = z.infer<typeof importPreviewSchema>
 
 export const importJobSummarySchema = importCountsSchema.extend({
   id: z.string(),
@@ -108,6 +98,12 @@ export const importJobSchema = importJobSummarySchema.extend({
   errors: z.array(rejectedRowSchema),
 })
 export type ImportJob = z.infer<typeof importJobSchema>
+
+/** A dry run answers with the preview, and an import with its job. */
+export const importResultSchema = z.union([
+  importPreviewSchema,
+  importJobSchema,
+])
 
 export const importJobQuerySchema = pageQuerySchema.extend({
   companyId: idFilterSchema,
