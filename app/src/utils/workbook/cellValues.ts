@@ -1,0 +1,56 @@
+import { normalizeText } from "@matula/domain/text/normalizeText"
+import { SSF } from "xlsx"
+
+import type { Cell } from "./readVisibleSheets"
+import { WorkbookError } from "./WorkbookError"
+
+/** What exports write for a missing value: "#N/D", "#REF!", "NULL", "-". */
+const PLACEHOLDER_PATTERN = /^(#?n\/[ad]|#\S+[!?]|null|nan|[-–—]+)$/i
+/** The result of a number format such as `0000-0` or `"M"0000`. */
+const MASKED_NUMBER_PATTERN = /^[\d.]*[a-z/-][a-z\d./-]*$/i
+const EXPONENT_PATTERN = /^\d([.,]\d+)?e\+\d+$/i
+/** Excel keeps 15 digits, and replaces the others with zeros. */
+const MAX_EXACT_NUMBER = 999_999_999_999_999
+
+/** Returns "" for a number, an error value or a placeholder. */
+export function readText(cell: Cell | undefined): string {
+  const text = cell?.t === "s" ? normalizeText(String(cell.v)) : ""
+  return PLACEHOLDER_PATTERN.test(text) ? "" : text
+}
+
+/** Keeps the zeros and the mask that the cell displays, and no other formatting. */
+function formatIdentifier({ v: value, w: displayedText = "" }: Cell): string {
+  const displayedDigits = displayedText.replace(/\D/g, "")
+  if (Number(displayedDigits) === value) {
+    return MASKED_NUMBER_PATTERN.test(displayedText)
+      ? displayedText
+      : displayedDigits
+  }
+  const leadingZeros = displayedDigits.match(/^0+(?=[1-9])/)?.[0] ?? ""
+  return `${leadingZeros}${value}`
+}
+
+/** Reads a registration or a team name, either of which may be a number. */
+export function readIdentifier(cell: Cell | undefined): string {
+  // Some exports write out the apostrophe that marks a number as text in Excel.
+  return cell?.t === "n"
+    ? formatIdentifier(cell)
+    : readText(cell).replace(/^'(?=\d)/, "")
+}
+
+/** Refuses an identifier that the spreadsheet program has converted with loss. */
+export function requireIntactIdentifier(
+  cell: Cell | undefined,
+  cellAddress: string
+): void {
+  if (cell?.t === "n" && SSF.is_date(cell.z ?? "")) {
+    throw new WorkbookError({ code: "date_cell", cellAddress })
+  }
+  const isInexact =
+    cell?.t === "n"
+      ? !Number.isInteger(cell.v) || Number(cell.v) > MAX_EXACT_NUMBER
+      : EXPONENT_PATTERN.test(readText(cell))
+  if (isInexact) {
+    throw new WorkbookError({ code: "inexact_number", cellAddress })
+  }
+}

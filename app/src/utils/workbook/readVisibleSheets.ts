@@ -1,0 +1,87 @@
+import { type CellObject, type Range, read, type WorkBook } from "xlsx"
+
+import { requireImportableSize } from "./requireImportableSize"
+import { WorkbookError } from "./WorkbookError"
+
+export type Cell = CellObject & {
+  /** The merged range that the cell belongs to. */
+  merge?: Range
+}
+
+/** Sparse: an empty row or cell is a hole. */
+export type Sheet = { name: string; rows: (Cell | undefined)[][] }
+
+// The library would read anything else as text, guessing its encoding.
+const FILE_SIGNATURES = [
+  [0x50, 0x4b, 0x03, 0x04], // ZIP: .xlsx and .ods
+  [0xd0, 0xcf, 0x11, 0xe0], // Compound File: .xls
+  [0x09, 0x00], // BIFF2 .xls, which older payroll systems write
+  [0x09, 0x02], // BIFF3
+  [0x09, 0x04], // BIFF4
+  [0x09, 0x08], // BIFF5 and BIFF8 without the Compound File
+]
+
+// The library's errors have no codes.
+const ENCRYPTION_PATTERN = /password|ODS Encryption/i
+const OTHER_DOCUMENT_PATTERN = /find workbook|Unsupported ZIP file/i
+
+function readWorkbook(bytes: Uint8Array): WorkBook {
+  requireImportableSize(bytes.length)
+  if (bytes.length === 0) {
+    throw new WorkbookError({ code: "empty_file" })
+  }
+  const hasSignature = FILE_SIGNATURES.some((signature) =>
+    signature.every((byte, index) => bytes[index] === byte)
+  )
+  if (!hasSignature) {
+    throw new WorkbookError({ code: "unsupported_format" })
+  }
+
+  try {
+    return read(bytes, {
+      dense: true,
+      cellNF: true,
+      cellHTML: false,
+      // With formulas, one that was saved without its result would read as 0.
+      cellFormula: false,
+    })
+  } catch (cause) {
+    if (ENCRYPTION_PATTERN.test(String(cause))) {
+      throw new WorkbookError({ code: "password_protected" }, { cause })
+    }
+    if (OTHER_DOCUMENT_PATTERN.test(String(cause))) {
+      throw new WorkbookError({ code: "unsupported_format" }, { cause })
+    }
+    throw new WorkbookError({ code: "damaged_file" }, { cause })
+  }
+}
+
+/** A merged range stores its value in its first row only. This repeats it in each. */
+function fillMergedRows(rows: Sheet["rows"], merges: Range[]): void {
+  for (const merge of merges) {
+    const { s: start, e: end } = merge
+    const cell = rows[start.r]?.[start.c]
+    if (cell) {
+      rows.slice(start.r, end.r + 1).forEach((row) => {
+        row[start.c] = { ...cell, merge }
+      })
+    }
+  }
+}
+
+export function readVisibleSheets(bytes: Uint8Array): Sheet[] {
+  const workbook = readWorkbook(bytes)
+  const visibleNames = workbook.SheetNames.filter(
+    (_name, index) => !workbook.Workbook?.Sheets?.[index]?.Hidden
+  )
+  return visibleNames.map((name) => {
+    // The library omits a sheet that it cannot parse.
+    const worksheet = workbook.Sheets[name]
+    if (!worksheet) {
+      throw new WorkbookError({ code: "damaged_file" })
+    }
+    const rows = worksheet["!data"] ?? []
+    fillMergedRows(rows, worksheet["!merges"] ?? [])
+    return { name, rows }
+  })
+}
