@@ -30,6 +30,7 @@ type OptionListSheetProps<Value> = {
   onPressOption: (value: Value) => void
   onClose: () => void
   footer?: ReactNode
+  isBusy?: boolean
 }
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 9

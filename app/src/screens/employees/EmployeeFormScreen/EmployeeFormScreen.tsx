@@ -1,0 +1,66 @@
+import type { Team } from "@matula/domain/teams/schemas"
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
+import { skipToken } from "@reduxjs/toolkit/query"
+import { Button } from "components/controls/Button"
+import { EmptyState } from "components/feedback/EmptyState"
+import { QueryContent } from "components/feedback/QueryContent"
+import { StackScreen } from "components/layout/StackScreen"
+import { useCompanyTeams } from "hooks/useCompanyTeams"
+import Network from "lucide-react-native/icons/network"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { useGetEmployeeQuery } from "services/api/employees"
+
+import { EmployeeForm } from "./components/EmployeeForm"
+
+/** Without `employeeId` the form adds an employee, to `teamId` if given. */
+type EmployeeFormParams = { employeeId?: string; teamId?: string } | undefined
+
+export function EmployeeFormScreen({
+  route,
+}: StaticScreenProps<EmployeeFormParams>): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { employeeId, teamId } = route.params ?? {}
+  const teamsQuery = useCompanyTeams()
+  const employeeQuery = useGetEmployeeQuery(employeeId ?? skipToken)
+
+  function renderForm(teams: Team[]): ReactElement {
+    if (employeeId) {
+      return (
+        <QueryContent query={employeeQuery}>
+          {(employee) => <EmployeeForm teams={teams} employee={employee} />}
+        </QueryContent>
+      )
+    }
+    if (teams.some((team) => team.active)) {
+      return <EmployeeForm teams={teams} initialTeamId={teamId} />
+    }
+    return (
+      <EmptyState
+        icon={Network}
+        title={t("employees.form.noTeamsTitle")}
+        message={t("employees.form.noTeamsMessage")}
+      >
+        <Button
+          label={t("employees.form.newTeam")}
+          onPress={() =>
+            navigation.navigate("Home", { screen: "Organization" })
+          }
+        />
+      </EmptyState>
+    )
+  }
+
+  return (
+    <StackScreen
+      title={
+        employeeId
+          ? t("employees.form.editTitle")
+          : t("employees.form.newTitle")
+      }
+    >
+      <QueryContent query={teamsQuery}>{renderForm}</QueryContent>
+    </StackScreen>
+  )
+}

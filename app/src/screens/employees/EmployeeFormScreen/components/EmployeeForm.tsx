@@ -1,0 +1,103 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import {
+  type Employee,
+  type EmployeeFields,
+  employeeFieldsSchema,
+} from "@matula/domain/employees/schemas"
+import type { Team } from "@matula/domain/teams/schemas"
+import { Form } from "components/forms/Form"
+import { FormSelectField } from "components/forms/FormSelectField"
+import { FormTextField } from "components/forms/FormTextField"
+import { useSelectedCompany } from "hooks/useSelectedCompany"
+import type { ReactElement } from "react"
+import { useForm, useWatch } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import {
+  useCreateEmployeeMutation,
+  useUpdateEmployeeMutation,
+} from "services/api/employees"
+
+import { toTeamOption } from "../../toTeamOption"
+
+type EmployeeFormProps = {
+  teams: Team[]
+  employee?: Employee
+  /** The team of a new employee. */
+  initialTeamId?: string
+}
+
+export function EmployeeForm({
+  teams,
+  employee,
+  initialTeamId,
+}: EmployeeFormProps): ReactElement {
+  const { t } = useTranslation()
+  const companyId = useSelectedCompany().id
+  const [createEmployee] = useCreateEmployeeMutation()
+  const [updateEmployee] = useUpdateEmployeeMutation()
+  const teamOptions = teams
+    .filter((team) => team.active || team.id === employee?.teamId)
+    .map(toTeamOption)
+  const onlyTeamId =
+    teamOptions.length === 1 ? teamOptions[0]?.value : undefined
+
+  const form = useForm({
+    resolver: zodResolver(employeeFieldsSchema),
+    values: {
+      fullName: employee?.fullName ?? "",
+      registration: employee?.registration ?? "",
+      teamId: employee?.teamId ?? initialTeamId ?? onlyTeamId ?? "",
+    },
+    resetOptions: { keepDirtyValues: true },
+  })
+  const teamId = useWatch({ control: form.control, name: "teamId" })
+  const isMoving = employee !== undefined && teamId !== employee.teamId
+
+  function saveEmployee(fields: EmployeeFields): Promise<Employee> {
+    return employee
+      ? updateEmployee({ id: employee.id, ...fields }).unwrap()
+      : createEmployee({ companyId, ...fields }).unwrap()
+  }
+
+  return (
+    <Form
+      form={form}
+      submitLabel={employee ? t("common.save") : t("employees.form.create")}
+      successMessage={
+        employee ? t("employees.form.saved") : t("employees.form.created")
+      }
+      errorFields={{
+        duplicate_registration: "registration",
+        inactive_team: "teamId",
+      }}
+      onSubmit={saveEmployee}
+    >
+      <FormTextField
+        name="fullName"
+        label={t("employees.form.fullName")}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        autoFocus={!employee}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus("registration")}
+      />
+      <FormTextField
+        name="registration"
+        label={t("employees.form.registration")}
+        hint={t("employees.form.registrationHint")}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      <FormSelectField
+        name="teamId"
+        label={t("common.team")}
+        options={teamOptions}
+        hint={isMoving ? t("employees.move.hint") : undefined}
+      />
+    </Form>
+  )
+}

@@ -1,0 +1,46 @@
+import { Button } from "components/controls/Button"
+import { Footer } from "components/layout/Footer"
+import { useDisclosure } from "hooks/useDisclosure"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { styles } from "../styles"
+import { MoveSheet } from "./MoveSheet"
+
+type MoveFooterProps = { selectedIds: ReadonlySet<string>; onEnd: () => void }
+
+export function MoveFooter({
+  selectedIds,
+  onEnd,
+}: MoveFooterProps): ReactElement {
+  const { t } = useTranslation()
+  const sheet = useDisclosure()
+  return (
+    <Footer>
+      <View style={styles.footerButtons}>
+        <View style={styles.footerButton}>
+          <Button
+            variant="secondary"
+            label={t("employees.selection.cancel")}
+            onPress={onEnd}
+          />
+        </View>
+        <View style={styles.footerButton}>
+          <Button
+            label={t("employees.move.action", { count: selectedIds.size })}
+            isDisabled={selectedIds.size === 0}
+            onPress={sheet.open}
+          />
+        </View>
+      </View>
+      {sheet.isOpen && (
+        <MoveSheet
+          employeeIds={[...selectedIds]}
+          onMoved={onEnd}
+          onClose={sheet.close}
+        />
+      )}
+    </Footer>
+  )
+}

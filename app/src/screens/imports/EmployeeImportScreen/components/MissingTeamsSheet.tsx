@@ -1,0 +1,106 @@
+import { formatCount } from "@matula/domain/format/counts"
+import type { Front } from "@matula/domain/fronts/schemas"
+import type { MissingTeam } from "@matula/domain/imports/teamNames"
+import { Button } from "components/controls/Button"
+import { RequestErrorNotice } from "components/feedback/RequestErrorNotice"
+import { showSuccessToast } from "components/feedback/toasts"
+import { SelectField } from "components/forms/SelectField"
+import { OptionListSheet } from "components/sheets/OptionListSheet"
+import xor from "lodash/xor"
+import { type ReactElement, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { useCreateTeamMutation } from "services/api/teams"
+import { hasErrorCode } from "services/http/errors"
+
+type MissingTeamsSheetProps = {
+  missingTeams: MissingTeam[]
+  fronts: Front[]
+  onCreated: () => void
+  onClose: () => void
+}
+
+/** No team starts ticked: an unknown name may be a typing mistake. */
+export function MissingTeamsSheet({
+  missingTeams,
+  fronts,
+  onCreated,
+  onClose,
+}: MissingTeamsSheetProps): ReactElement {
+  const { t } = useTranslation()
+  const [createTeam, { isLoading, isUninitialized, error }] =
+    useCreateTeamMutation()
+  const [names, setNames] = useState<string[]>([])
+  const [frontId, setFrontId] = useState(
+    fronts.length === 1 ? fronts[0]?.id : undefined
+  )
+  const [hasSubmitted, setHasSubmitted] = useState(false)
+  const front = fronts.find(({ id }) => id === frontId)
+
+  /** Even a failed attempt may have created some of the teams. */
+  function closeSheet(): void {
+    onClose()
+    if (!isUninitialized) {
+      onCreated()
+    }
+  }
+
+  async function createTeams(): Promise<void> {
+    setHasSubmitted(true)
+    if (!front) {
+      return
+    }
+    for (const name of names) {
+      const result = await createTeam({
+        companyId: front.companyId,
+        frontId: front.id,
+        name,
+      })
+      // A retry meets the teams that the previous attempt created.
+      if (result.error && !hasErrorCode(result.error, "duplicate_team_name")) {
+        return
+      }
+    }
+    showSuccessToast(t("imports.missingTeams.created", { count: names.length }))
+    onClose()
+    onCreated()
+  }
+
+  const footer = (
+    <>
+      <SelectField
+        label={t("common.front")}
+        options={fronts.map(({ id, name }) => ({ value: id, label: name }))}
+        value={frontId}
+        onChange={setFrontId}
+        error={
+          hasSubmitted && !front
+            ? t("imports.missingTeams.chooseFront")
+            : undefined
+        }
+      />
+      <RequestErrorNotice error={error} />
+      <Button
+        label={t("imports.missingTeams.create", { count: names.length })}
+        isDisabled={names.length === 0}
+        isLoading={isLoading}
+        onPress={createTeams}
+      />
+    </>
+  )
+  return (
+    <OptionListSheet
+      title={t("imports.missingTeams.title")}
+      role="checkbox"
+      options={missingTeams.map(({ name, rowCount }) => ({
+        value: name,
+        label: name,
+        description: formatCount(rowCount, "person"),
+      }))}
+      checkedValues={names}
+      onPressOption={(name) => setNames(xor(names, [name]))}
+      footer={footer}
+      isBusy={isLoading}
+      onClose={closeSheet}
+    />
+  )
+}

@@ -1,0 +1,25 @@
+import type { ImportCounts } from "@matula/domain/imports/schemas"
+import { Card } from "components/display/Card"
+import { Figures } from "components/display/Figures"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+
+type ImportFiguresProps = { counts: ImportCounts; rejectedLabel: string }
+
+export function ImportFigures({
+  counts,
+  rejectedLabel,
+}: ImportFiguresProps): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <Card>
+      <Figures
+        figures={[
+          { label: t("imports.counts.created"), value: counts.createdCount },
+          { label: t("imports.counts.updated"), value: counts.updatedCount },
+          { label: rejectedLabel, value: counts.rejectedCount, color: "error" },
+        ]}
+      />
+    </Card>
+  )
+}
