@@ -1,6 +1,25 @@
+import { idParamsSchema } from "@matula/domain/api/parameters"
+
 import type { ApiServer, ServerContext } from "../context"
+import { sendAttachment } from "../http/sendAttachment"
+import { getOrder } from "../orders/getOrder"
+import { PDF_CONTENT_TYPE } from "../pdf/renderPdf"
+import { renderPackingList } from "./renderPackingList"
 
 export function registerPackingListRoutes(
-  _api: ApiServer,
-  _context: ServerContext
-): void {}
+  api: ApiServer,
+  { db, clock }: ServerContext
+): void {
+  api.get(
+    "/orders/:id/packing-list",
+    { schema: { params: idParamsSchema, produces: [PDF_CONTENT_TYPE] } },
+    async ({ scope, params }, reply) => {
+      const order = await getOrder(db, scope, params.id)
+      return sendAttachment(reply, {
+        fileName: `romaneio-${order.orderNumber}-${order.serviceDate}.pdf`,
+        contentType: PDF_CONTENT_TYPE,
+        body: await renderPackingList(db, scope, order, clock.now()),
+      })
+    }
+  )
+}
