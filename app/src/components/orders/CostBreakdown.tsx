@@ -14,11 +14,13 @@ import { joinDetails } from "utils/joinDetails"
 type CostBreakdownProps = {
   quantities: OrderQuantities
   pricesCents: MealPrices
+  hidesIce?: boolean
 }
 
 export function CostBreakdown({
   quantities,
   pricesCents,
+  hidesIce = false,
 }: CostBreakdownProps): ReactElement {
   const { t } = useTranslation()
   const { iceLiters, iceBottles } = quantities
@@ -31,7 +33,7 @@ export function CostBreakdown({
           value={formatCurrency(line.totalCents)}
         />
       ))}
-      {iceLiters > 0 && (
+      {iceLiters > 0 && !hidesIce && (
         <AmountRow
           label={t("orders.ice")}
           value={joinDetails(

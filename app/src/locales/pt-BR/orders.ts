@@ -6,6 +6,7 @@ export const orders = {
   number: "nº {{orderNumber}}",
   search: "Buscar nº, nome ou matrícula",
   overdue: "Atrasado",
+  cost: "Custo",
   ice: "Gelo",
   today: "Hoje",
   tomorrow: "Amanhã",
@@ -44,10 +45,29 @@ export const orders = {
   },
   timeline: {
     label: "Andamento",
-    submitted: "Pedido enviado",
+    elapsed: "{{duration}} depois",
+    dueAt: "previsto para {{time}}",
     expectedAt: "Previsto para {{time}}",
     reason: "Motivo: {{reason}}",
   },
+  share: {
+    title: "Compartilhar pedido",
+    packingList: "Romaneio em PDF",
+    packingListHint:
+      "Para imprimir: quantidades, nomes para assinar, preços e andamento",
+    summary: "Resumo em texto",
+    summaryHint: "Para o WhatsApp: quantidades, horário e total, sem os nomes",
+    summaryCopied: "Resumo copiado. Cole na conversa.",
+    summaryFailed: "Não foi possível compartilhar o resumo. Tente novamente.",
+  },
+  summary: {
+    supplier: "Restaurante: {{supplierName}}",
+    pickup: "Retirada: {{date}}, às {{time}}",
+    ice: "Gelo: {{liters}} ({{bottles}})",
+    total: "Total: {{total}}",
+    note: "Observação: {{note}}",
+  },
+  guests: "{{count}} de outra equipe",
   noDialer: "Este aparelho não faz ligações. O telefone é {{phone}}.",
   fromTeam: "Da equipe {{teamName}}",
 } as const

@@ -1,9 +1,12 @@
 import { formatDate } from "@matula/domain/format/dates"
 import { orderTypeLabels } from "@matula/domain/format/labels"
 import type { StaticScreenProps } from "@react-navigation/native"
+import { IconButton } from "components/controls/IconButton"
 import { QueryContent } from "components/feedback/QueryContent"
 import { StackScreen } from "components/layout/StackScreen"
 import { List } from "components/lists/List"
+import { useDisclosure } from "hooks/useDisclosure"
+import Share2 from "lucide-react-native/icons/share-2"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useGetOrderQuery } from "services/api/orders"
@@ -12,6 +15,7 @@ import { joinDetails } from "utils/joinDetails"
 import { OrderActions } from "./components/OrderActions"
 import { OrderOverview } from "./components/OrderOverview"
 import { OrderPersonRow } from "./components/OrderPersonRow"
+import { ShareOrderSheet } from "./components/ShareOrderSheet"
 
 export function OrderDetailScreen({
   route,
@@ -19,6 +23,7 @@ export function OrderDetailScreen({
   const { t } = useTranslation()
   const query = useGetOrderQuery(route.params.orderId)
   const loadedOrder = query.currentData
+  const shareSheet = useDisclosure()
 
   return (
     <StackScreen
@@ -32,6 +37,15 @@ export function OrderDetailScreen({
         joinDetails(
           orderTypeLabels[loadedOrder.type],
           formatDate(loadedOrder.serviceDate)
+        )
+      }
+      action={
+        loadedOrder && (
+          <IconButton
+            icon={Share2}
+            accessibilityLabel={t("orders.share.title")}
+            onPress={shareSheet.open}
+          />
         )
       }
     >
@@ -49,6 +63,9 @@ export function OrderDetailScreen({
             />
             {/* The key closes an open confirmation when the status changes. */}
             <OrderActions key={order.status} order={order} />
+            {shareSheet.isOpen && (
+              <ShareOrderSheet order={order} onClose={shareSheet.close} />
+            )}
           </>
         )}
       </QueryContent>

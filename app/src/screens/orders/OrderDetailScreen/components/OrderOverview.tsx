@@ -2,9 +2,9 @@ import { formatCount } from "@matula/domain/format/counts"
 import type { Order } from "@matula/domain/orders/schemas"
 import { Caption } from "components/display/Caption"
 import { SectionTitle } from "components/display/SectionTitle"
+import { Tag } from "components/display/Tag"
 import { Text } from "components/display/Text"
 import { Notice } from "components/feedback/Notice"
-import { CostBreakdown } from "components/orders/CostBreakdown"
 import { OrderStatusChip } from "components/orders/OrderStatusChip"
 import { OverdueTag } from "components/orders/OverdueTag"
 import { QuantityFigures } from "components/orders/QuantityFigures"
@@ -12,15 +12,21 @@ import { OrderRatingSection } from "components/ratings/OrderRatingSection"
 import { useSelectedCompany } from "hooks/useSelectedCompany"
 import MessageSquareText from "lucide-react-native/icons/message-square-text"
 import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { layout } from "styles/layout"
 import { joinDetails } from "utils/joinDetails"
 
 import { styles } from "../styles"
+import { OrderCalculation } from "./OrderCalculation"
 import { Timeline } from "./Timeline"
 
 export function OrderOverview({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation()
   const company = useSelectedCompany()
+  const guestCount = order.people.filter(
+    (person) => person.teamId !== order.teamId
+  ).length
   const isRestaurant = company.role === "restaurant"
   const needsCompanyName = !isRestaurant && company.id !== order.companyId
 
@@ -49,9 +55,19 @@ export function OrderOverview({ order }: { order: Order }): ReactElement {
         <Notice icon={MessageSquareText} message={order.note} />
       )}
       <Timeline order={order} />
-      <CostBreakdown quantities={order} pricesCents={order.pricesCents} />
+      <OrderCalculation order={order} />
       <OrderRatingSection order={order} />
-      <SectionTitle title={formatCount(order.people.length, "person")} />
+      <SectionTitle
+        title={formatCount(order.people.length, "person")}
+        action={
+          guestCount > 0 && (
+            <Tag
+              tone="info"
+              label={t("orders.guests", { count: guestCount })}
+            />
+          )
+        }
+      />
     </View>
   )
 }

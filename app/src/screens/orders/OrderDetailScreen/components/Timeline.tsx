@@ -1,13 +1,14 @@
-import { formatDateTime } from "@matula/domain/format/dates"
 import { orderStatusLabels } from "@matula/domain/format/labels"
 import type { OrderStatus } from "@matula/domain/orders/enums"
 import type { Order } from "@matula/domain/orders/schemas"
+import { listTimelineEntries } from "@matula/domain/orders/timeline"
 import { Caption } from "components/display/Caption"
 import { Card } from "components/display/Card"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
 import { styles } from "../styles"
+import { TimelineEntryDetails } from "./TimelineEntryDetails"
 import { TimelineStep } from "./TimelineStep"
 
 const DELIVERY_STATUSES: OrderStatus[] = [
@@ -31,24 +32,18 @@ export function Timeline({ order }: { order: Order }): ReactElement {
       aria-label={t("orders.timeline.label")}
       style={styles.timeline}
     >
-      {order.statusEvents.map(({ toStatus, userName, reason, at }) => (
+      {listTimelineEntries(order).map((entry) => (
         <TimelineStep
-          key={toStatus}
-          state={toStatus === "cancelled" ? "cancelled" : "done"}
-          title={
-            toStatus === "pending"
-              ? t("orders.timeline.submitted")
-              : orderStatusLabels[toStatus]
-          }
-          dateTime={formatDateTime(at)}
-          isLast={toStatus === lastStatus}
+          key={entry.status}
+          state={entry.status === "cancelled" ? "cancelled" : "done"}
+          title={entry.title}
+          dateTime={entry.dateTime}
+          isLast={entry.status === lastStatus}
         >
-          <Caption>{userName}</Caption>
-          {reason !== null && (
-            <Caption color="text">
-              {t("orders.timeline.reason", { reason })}
-            </Caption>
-          )}
+          <TimelineEntryDetails
+            entry={entry}
+            requestedTime={order.requestedTime}
+          />
         </TimelineStep>
       ))}
       {upcomingStatuses.map((status) => (
