@@ -7,6 +7,7 @@ import { jsonArrayFrom } from "kysely/helpers/postgres"
 
 import type { AccessScope } from "../access/scope"
 import type { Database } from "../database/createDatabase"
+import { prepareQuery } from "../database/preparedQueries"
 import { ApiError } from "../http/ApiError"
 import { hashToken } from "./hashing"
 
@@ -31,14 +32,8 @@ export async function createSession(
   return token
 }
 
-/** Loads the token's user and memberships, and extends the session. */
-export async function authenticateToken(
-  db: Database,
-  token: string,
-  now: Date
-): Promise<AccessScope> {
-  const tokenHash = hashToken(token)
-  const session = await db
+const queryUnexpiredSession = prepareQuery((db) =>
+  db
     .selectFrom("sessions")
     .innerJoin("users", "users.id", "sessions.userId")
     .select(["users.id", "users.email", "users.name", "sessions.expiresAt"])
@@ -59,9 +54,18 @@ export async function authenticateToken(
           .orderBy(sql`to_search_key(companies.name)`)
       ).as("memberships")
     )
-    .where("sessions.tokenHash", "=", tokenHash)
-    .where("sessions.expiresAt", ">", now)
-    .executeTakeFirst()
+    .where("sessions.tokenHash", "=", sql<string>`$1`)
+    .where("sessions.expiresAt", ">", sql<Date>`$2`)
+)
+
+/** Loads the token's user and memberships, and extends the session. */
+export async function authenticateToken(
+  db: Database,
+  token: string,
+  now: Date
+): Promise<AccessScope> {
+  const tokenHash = hashToken(token)
+  const [session] = await queryUnexpiredSession(db, [tokenHash, now])
   if (!session) {
     throw new ApiError("unauthenticated", {})
   }

@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely"
 import pg from "pg"
 
+import { enablePreparedStatements } from "./preparedQueries"
 import type { Tables } from "./tables"
 
 export type Database = Kysely<Tables>
@@ -39,7 +40,7 @@ export function createDatabase(databaseUrl: string): Database {
   pool.on("connect", (client) => client.on("error", ignoreConnectionError))
 
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
     plugins: [new CamelCasePlugin()],
   })
 }
