@@ -37,7 +37,8 @@ export function SelectionMark({
         <Icon
           icon={isChecked === "mixed" ? Minus : Check}
           color="onPrimary"
-          size={20}
+          size={18}
+          strokeWidth={3}
         />
       )}
     </View>

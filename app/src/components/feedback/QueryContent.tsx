@@ -8,7 +8,7 @@ import { hasErrorCode } from "services/http/errors"
 import { selectIsOffline } from "store/connection/slice"
 import { useAppSelector } from "store/hooks"
 import { layout } from "styles/layout"
-import { colors, spacing } from "styles/tokens"
+import { spacing, toneBackgrounds } from "styles/tokens"
 
 import { ErrorState } from "./ErrorState"
 import { Skeleton } from "./Skeleton"
@@ -56,7 +56,7 @@ export function QueryContent<Data>({
     <>
       {isStale && fulfilledTimeStamp !== undefined && (
         <View style={[layout.row, styles.staleNotice]}>
-          <Caption style={styles.staleText}>
+          <Caption color="warning" style={styles.staleText}>
             {t("common.cachedAt", {
               dateTime: formatDateTime(fulfilledTimeStamp),
             })}
@@ -73,9 +73,8 @@ export function QueryContent<Data>({
 
 const styles = StyleSheet.create({
   staleNotice: {
-    marginBottom: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    backgroundColor: colors.surfaceMuted,
+    backgroundColor: toneBackgrounds.warning,
   },
   staleText: { flex: 1, paddingVertical: spacing.xs },
 })
