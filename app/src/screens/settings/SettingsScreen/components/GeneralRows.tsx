@@ -3,6 +3,7 @@ import type { Settings } from "@matula/domain/settings/schemas"
 import { useNavigation } from "@react-navigation/native"
 import { Icon } from "components/display/Icon"
 import { ListRow } from "components/lists/ListRow"
+import RotateCcwClock from "lucide-react-native/icons/rotate-ccw-clock"
 import Snowflake from "lucide-react-native/icons/snowflake"
 import Store from "lucide-react-native/icons/store"
 import type { ReactElement } from "react"
@@ -32,6 +33,12 @@ export function GeneralRows({
         title={t("settings.suppliers.title")}
         subtitle={t("settings.suppliers.summary")}
         onPress={() => navigation.navigate("Suppliers")}
+      />
+      <ListRow
+        leading={<Icon icon={RotateCcwClock} />}
+        title={t("settings.auditLog.title")}
+        subtitle={t("settings.auditLog.summary")}
+        onPress={() => navigation.navigate("AuditLog")}
       />
     </View>
   )
