@@ -1,15 +1,13 @@
 import { formatDateWithWeekday } from "@matula/domain/format/dates"
 import { addCalendarDays } from "@matula/domain/time/calendar"
-import { Text } from "components/display/Text"
+import { GroupHeading } from "components/lists/GroupHeading"
 import { useClock } from "hooks/useClock"
 import upperFirst from "lodash/upperFirst"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { StyleSheet } from "react-native"
-import { colors, spacing } from "styles/tokens"
 import { joinDetails } from "utils/joinDetails"
 
-/** A full-width band above the orders of one date. */
+/** The heading above the orders of one date. */
 export function DateHeading({ date }: { date: string }): ReactElement {
   const { t } = useTranslation()
   const { today } = useClock()
@@ -18,20 +16,6 @@ export function DateHeading({ date }: { date: string }): ReactElement {
     [today]: t("orders.today"),
     [addCalendarDays(today, 1)]: t("orders.tomorrow"),
   }
-  return (
-    <Text role="heading" variant="captionStrong" style={styles.heading}>
-      {upperFirst(
-        joinDetails(relativeLabels[date], formatDateWithWeekday(date))
-      )}
-    </Text>
-  )
+  const title = joinDetails(relativeLabels[date], formatDateWithWeekday(date))
+  return <GroupHeading title={upperFirst(title)} />
 }
-
-const styles = StyleSheet.create({
-  heading: {
-    marginHorizontal: -spacing.gutter,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
-    backgroundColor: colors.surfaceMuted,
-  },
-})

@@ -1,1 +1,51 @@
-export const dashboard = {} as const
+export const dashboard = {
+  title: "Painel",
+  monthCost: "Custo de {{month}} até hoje",
+  costByCompany: "Ver por empresa",
+  costByFront: "Ver por frente",
+  todayOrders: "Pedidos de hoje",
+  ordersOfDate: "Pedidos de {{date}}",
+  statuses: {
+    pending: "Pendentes",
+    preparing: "Em preparo",
+    ready: "Prontos",
+    picked_up: "Retirados",
+    cancelled: "Cancelados",
+  },
+  cancelled_one: "{{count}} cancelado",
+  cancelled_other: "{{count}} cancelados",
+  overdue: {
+    title: "Atrasados",
+    notice_one: "{{count}} pedido atrasado",
+    notice_other: "{{count}} pedidos atrasados",
+    frontTag_one: "{{count}} atrasado",
+    frontTag_other: "{{count}} atrasados",
+  },
+  missingOrders: {
+    title: "Equipes sem pedido",
+    notice_one: "{{count}} equipe ainda não pediu hoje",
+    notice_other: "{{count}} equipes ainda não pediram hoje",
+    frontTag_one: "{{count}} equipe sem pedido",
+    frontTag_other: "{{count}} equipes sem pedido",
+    teamTag: "Ainda não pediu hoje",
+    emptyTitle: "Todas as equipes já pediram",
+    emptyMessage: "Acompanhe o andamento dos pedidos no painel.",
+  },
+  earlier: {
+    title: "Dias anteriores",
+    notice_one: "{{count}} pedido em aberto de dias anteriores",
+    notice_other: "{{count}} pedidos em aberto de dias anteriores",
+  },
+  noProblems: "Todas as equipes pediram e nada está atrasado.",
+  empty: {
+    title: "Nenhuma frente ainda",
+    message: "As frentes aparecem aqui assim que o administrador as cadastra.",
+  },
+  front: {
+    noOrders: "Nenhum pedido hoje",
+    ordersFailed: "Não foi possível carregar os pedidos desta frente.",
+    teams: "Equipes",
+    noTeams: "Esta frente não tem equipes ativas.",
+    noSupervisor: "Sem supervisor",
+  },
+} as const

@@ -1,0 +1,19 @@
+import { StyleSheet } from "react-native"
+import { sizes, spacing } from "styles/tokens"
+
+export const styles = StyleSheet.create({
+  header: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  costCard: { gap: 0 },
+  costShare: {
+    minHeight: sizes.touchTarget,
+    justifyContent: "center",
+    gap: spacing.xs,
+  },
+  costToggle: { marginBottom: -spacing.md },
+  teams: { paddingTop: spacing.lg },
+  emptyText: { paddingVertical: spacing.sm },
+})
