@@ -2,19 +2,33 @@ import type { LucideIcon } from "lucide-react-native"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { layout } from "styles/layout"
-import { radii, spacing, type Tone, toneBackgrounds } from "styles/tokens"
+import {
+  colors,
+  radii,
+  spacing,
+  type Tone,
+  toneBackgrounds,
+} from "styles/tokens"
 
 import { Icon } from "./Icon"
 import { Text } from "./Text"
 
-type TagProps = { label: string; tone: Tone; icon?: LucideIcon }
+type TagProps = {
+  label: string
+  tone: Tone
+  icon?: LucideIcon
+  /** Fills the pill, so that it stands out among other tags. */
+  isSolid?: boolean
+}
 
 /** A small tinted pill that states a status. */
-export function Tag({ label, tone, icon }: TagProps): ReactElement {
+export function Tag({ label, tone, icon, isSolid }: TagProps): ReactElement {
+  const color = isSolid ? "onPrimary" : tone
+  const backgroundColor = isSolid ? colors[tone] : toneBackgrounds[tone]
   return (
-    <View style={[styles.tag, { backgroundColor: toneBackgrounds[tone] }]}>
-      {icon && <Icon icon={icon} color={tone} size={14} />}
-      <Text variant="tag" color={tone} numberOfLines={1} style={layout.shrink}>
+    <View style={[styles.tag, { backgroundColor }]}>
+      {icon && <Icon icon={icon} color={color} size={14} />}
+      <Text variant="tag" color={color} numberOfLines={1} style={layout.shrink}>
         {label}
       </Text>
     </View>

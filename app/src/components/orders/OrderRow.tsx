@@ -14,11 +14,16 @@ import { joinDetails } from "utils/joinDetails"
 import { OrderStatusChip } from "./OrderStatusChip"
 import { OverdueTag } from "./OverdueTag"
 
+type OrderRowProps = {
+  order: OrderSummary
+  /** Leaves out the front and its company, for a list of one front. */
+  hidesFront?: boolean
+}
+
 export const OrderRow = memo(function OrderRow({
   order,
-}: {
-  order: OrderSummary
-}): ReactElement {
+  hidesFront = false,
+}: OrderRowProps): ReactElement {
   const { t } = useTranslation()
   const openOrder = useOpenOrder()
   const hasSeveralCompanies = useSelectedCompany().companyIds.length > 1
@@ -32,8 +37,8 @@ export const OrderRow = memo(function OrderRow({
         t("orders.number", { orderNumber: order.orderNumber })
       )}
       subtitle={joinDetails(
-        hasSeveralCompanies && order.companyName,
-        order.frontName,
+        !hidesFront && hasSeveralCompanies && order.companyName,
+        !hidesFront && order.frontName,
         formatCount(order.people.length, "person"),
         order.requestedTime
       )}
