@@ -4,6 +4,7 @@ import react from "@vitejs/plugin-react"
 import { defineConfig } from "vite"
 
 import { precompressAssets } from "./precompressAssets.mjs"
+import { transformWorklets } from "./transformWorklets.mjs"
 
 // `.web.*` selects the browser files of the React Native libraries.
 const extensions = [
@@ -25,14 +26,20 @@ const calendarPackages =
 
 export default defineConfig(({ mode }) => ({
   root: path.join(import.meta.dirname, "web"),
-  plugins: [react(), precompressAssets()],
+  plugins: [react(), transformWorklets(), precompressAssets()],
   define: { __DEV__: mode === "development", global: "globalThis" },
   resolve: {
     alias: { "react-native": "react-native-web" },
     extensions,
     tsconfigPaths: true,
   },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
+  optimizeDeps: {
+    rolldownOptions: {
+      plugins: [transformWorklets()],
+      resolve: { extensions },
+      moduleTypes,
+    },
+  },
   build: {
     outDir: path.join(import.meta.dirname, "dist"),
     emptyOutDir: true,

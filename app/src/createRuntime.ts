@@ -7,6 +7,8 @@ import type { PushGateway } from "services/events/PushGateway"
 import { startLiveUpdates } from "services/events/startLiveUpdates"
 import { HttpClient } from "services/http/HttpClient"
 import { startOrderNotifications } from "services/notifications/startOrderNotifications"
+import { startPickerRecovery } from "services/ratings/pickerRecovery"
+import { startPhotoCleanup } from "services/ratings/startPhotoCleanup"
 import { startRefreshPolicy } from "services/startRefreshPolicy"
 import { type AppStore, createStore } from "store/createStore"
 import { restoreSession } from "store/session/thunks"
@@ -46,6 +48,8 @@ export function createRuntime(options: RuntimeOptions): Runtime {
     startRefreshPolicy(store, platformServices.network)
     startOrderNotifications(store, pushGateway, platformServices.notifications)
     startLiveUpdates(store, pushGateway)
+    startPhotoCleanup(store, platformServices.photos)
+    startPickerRecovery(platformServices.keyValueStorage)
   }
 
   return { ...options, store, httpClient, ready: startServices() }

@@ -2,6 +2,7 @@ import type { FilePicker } from "./FilePicker"
 import type { KeyValueStorage } from "./KeyValueStorage"
 import type { NetworkMonitor } from "./NetworkMonitor"
 import type { Notifications } from "./Notifications"
+import type { Photos } from "./Photos"
 import type { Sharing } from "./Sharing"
 import type { TokenStorage } from "./TokenStorage"
 
@@ -12,5 +13,6 @@ export type PlatformServices = {
   network: NetworkMonitor
   notifications: Notifications
   filePicker: FilePicker
+  photos: Photos
   sharing: Sharing
 }

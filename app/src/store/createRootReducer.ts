@@ -7,8 +7,10 @@ import { connectionSlice } from "./connection/slice"
 import { deviceSlice } from "./device/slice"
 import { draftsSlice } from "./drafts/slice"
 import { offlineCacheConfig } from "./offlineCache"
+import { photoUploadsSlice } from "./photoUploads/slice"
 import { ratingDraftsSlice } from "./ratingDrafts/slice"
 import { reportFiltersSlice } from "./reportFilters/slice"
+import { seenRatingsSlice } from "./seenRatings/slice"
 import { sessionSlice } from "./session/slice"
 
 const reducers = {
@@ -16,8 +18,10 @@ const reducers = {
   connection: connectionSlice.reducer,
   device: deviceSlice.reducer,
   drafts: draftsSlice.reducer,
+  photoUploads: photoUploadsSlice.reducer,
   ratingDrafts: ratingDraftsSlice.reducer,
   reportFilters: reportFiltersSlice.reducer,
+  seenRatings: seenRatingsSlice.reducer,
   session: sessionSlice.reducer,
 }
 
@@ -52,12 +56,17 @@ export function createRootReducer(
     connection: reducers.connection,
     device: persistSlice(reducers.device, { key: "device", version: 1 }),
     drafts: persistSlice(reducers.drafts, { key: "drafts", version: 1 }),
+    photoUploads: reducers.photoUploads,
     ratingDrafts: persistSlice(reducers.ratingDrafts, {
       key: "ratingDrafts",
       version: 1,
     }),
     reportFilters: persistSlice(reducers.reportFilters, {
       key: "reportFilters",
+      version: 1,
+    }),
+    seenRatings: persistSlice(reducers.seenRatings, {
+      key: "seenRatings",
       version: 1,
     }),
     session: persistSlice(reducers.session, { key: "session", version: 1 }),

@@ -1,6 +1,7 @@
 import axios from "axios"
 import MockAdapter from "axios-mock-adapter"
 
+import { buildComplianceReport } from "./ratingRecords"
 import { buildPage, buildRoster, buildTeam } from "./records"
 
 /**
@@ -12,6 +13,7 @@ export function createFakeApi() {
   api.onGet("/teams").reply(200, buildPage([buildTeam()]))
   api.onGet(`/teams/${buildTeam().id}/roster`).reply(200, buildRoster())
   api.onGet("/reservations").reply(200, { reservations: [] })
+  api.onGet("/ratings/compliance").reply(200, buildComplianceReport(0))
   for (const path of [
     "/orders",
     "/ratings",

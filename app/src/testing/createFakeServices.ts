@@ -4,6 +4,7 @@ import type { Sharing } from "platform/Sharing"
 
 import { createFakeFilePicker } from "./createFakeFilePicker"
 import { createFakeNotifications } from "./createFakeNotifications"
+import { createFakePhotos } from "./createFakePhotos"
 
 export type FakeServices = ReturnType<typeof createFakeServices>
 
@@ -48,6 +49,7 @@ export function createFakeServices() {
     network,
     notifications: createFakeNotifications(),
     filePicker: createFakeFilePicker(),
+    photos: createFakePhotos(),
     sharing: {
       shareFile: jest.fn<Promise<void>, Parameters<Sharing["shareFile"]>>(),
       shareText: jest.fn(async (_text: string) => "shared" as const),

@@ -1,8 +1,31 @@
-import type { Order } from "@matula/domain/orders/schemas"
+import type { OrderSummary } from "@matula/domain/orders/schemas"
+import { SectionTitle } from "components/display/SectionTitle"
 import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { useGetRatingQuery } from "services/api/ratings"
 
-export function OrderRatingSection(_props: {
-  order: Order
+import { RatingCard } from "./RatingCard"
+import { SectionContent } from "./SectionContent"
+
+/** Renders nothing until the order is rated. */
+export function OrderRatingSection({
+  order,
+}: {
+  order: OrderSummary
 }): ReactElement | null {
-  return null
+  const { t } = useTranslation()
+  const query = useGetRatingQuery(order.id, { skip: !order.hasRating })
+  if (!order.hasRating) {
+    return null
+  }
+  return (
+    <SectionContent query={query}>
+      {(rating) => (
+        <RatingCard
+          rating={rating}
+          heading={<SectionTitle title={t("ratings.sectionTitle")} />}
+        />
+      )}
+    </SectionContent>
+  )
 }

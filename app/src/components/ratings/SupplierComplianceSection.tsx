@@ -1,17 +1,96 @@
-import type { Period } from "@matula/domain/time/calendar"
+import type {
+  ComplianceQuery,
+  ComplianceReport,
+} from "@matula/domain/ratings/schemas"
+import { useNavigation } from "@react-navigation/native"
+import { TextButton } from "components/controls/TextButton"
+import { Caption } from "components/display/Caption"
+import { Card } from "components/display/Card"
+import { SectionTitle } from "components/display/SectionTitle"
+import { useSelectedCompany } from "hooks/useSelectedCompany"
+import ChevronRight from "lucide-react-native/icons/chevron-right"
 import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { StyleSheet, View } from "react-native"
+import { toRouteParams } from "screens/orders/FilteredOrdersScreen/routeParams"
+import { useGetComplianceQuery } from "services/api/ratings"
+import { layout } from "styles/layout"
+import { joinDetails } from "utils/joinDetails"
 
-type SupplierComplianceSectionProps = {
-  filters: Period & {
-    companyId?: string[]
-    frontId?: string[]
-    teamId?: string[]
-    supplierId?: string[]
+import { ComplianceChart } from "./ComplianceChart"
+import { SectionContent } from "./SectionContent"
+
+type SupplierCardProps = {
+  compliance: ComplianceReport["bySupplier"][number]
+  filters: ComplianceQuery
+}
+
+function SupplierCard({
+  compliance,
+  filters,
+}: SupplierCardProps): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const hasSeveralCompanies = useSelectedCompany().companyIds.length > 1
+  const companyName = hasSeveralCompanies ? compliance.companyName : undefined
+
+  function openRatings(): void {
+    navigation.navigate("SupplierRatings", {
+      title: compliance.supplierName,
+      ...toRouteParams({
+        ...filters,
+        companyId: [compliance.companyId],
+        supplierId: [compliance.supplierId],
+      }),
+    })
   }
+
+  return (
+    <Card variant="outlined" style={styles.card}>
+      <ComplianceChart
+        title={compliance.supplierName}
+        subtitle={companyName}
+        compliance={compliance}
+      />
+      <TextButton
+        label={t("ratings.compliance.open")}
+        accessibilityLabel={t("ratings.compliance.openLabel", {
+          supplier: joinDetails(compliance.supplierName, companyName),
+        })}
+        trailingIcon={ChevronRight}
+        onPress={openRatings}
+      />
+    </Card>
+  )
 }
 
-export function SupplierComplianceSection(
-  _props: SupplierComplianceSectionProps
-): ReactElement | null {
-  return null
+export function SupplierComplianceSection({
+  filters,
+}: {
+  filters: ComplianceQuery
+}): ReactElement {
+  const { t } = useTranslation()
+  const query = useGetComplianceQuery(filters)
+  return (
+    <View style={layout.stack}>
+      <SectionTitle title={t("ratings.compliance.sectionTitle")} />
+      <SectionContent query={query}>
+        {({ bySupplier }) =>
+          bySupplier.length === 0 ? (
+            <Caption>{t("ratings.compliance.empty")}</Caption>
+          ) : (
+            bySupplier.map((compliance) => (
+              <SupplierCard
+                key={`${compliance.companyId}/${compliance.supplierId}`}
+                compliance={compliance}
+                filters={filters}
+              />
+            ))
+          )
+        }
+      </SectionContent>
+    </View>
+  )
 }
+
+const styles = StyleSheet.create({ card: { gap: 0, paddingBottom: 0 } })

@@ -3,6 +3,7 @@ import type { PlatformServices } from "../PlatformServices"
 import { createKeyValueStorage } from "./createKeyValueStorage"
 import { createNotifications } from "./createNotifications"
 import { filePicker } from "./filePicker"
+import { photos } from "./photos"
 import { sharing } from "./sharing"
 import { tokenStorage } from "./tokenStorage"
 
@@ -13,6 +14,7 @@ export function createAndroidServices(apiUrl: string): PlatformServices {
     network: createNetworkMonitor(apiUrl),
     notifications: createNotifications(),
     filePicker,
+    photos,
     sharing,
   }
 }

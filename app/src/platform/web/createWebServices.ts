@@ -1,6 +1,7 @@
 import { createNetworkMonitor } from "../createNetworkMonitor"
 import type { PlatformServices } from "../PlatformServices"
 import { createNotifications } from "./createNotifications"
+import { createPhotos } from "./createPhotos"
 import { filePicker } from "./filePicker"
 import { sharing } from "./sharing"
 import { keyValueStorage, tokenStorage } from "./storage"
@@ -17,6 +18,7 @@ export function createWebServices(apiUrl: string): PlatformServices {
     network,
     notifications: createNotifications(),
     filePicker,
+    photos: createPhotos(),
     sharing,
   }
 }

@@ -5,6 +5,8 @@ import {
 } from "@matula/domain/orders/status"
 import { Footer } from "components/layout/Footer"
 import { AdvanceOrderButton } from "components/orders/AdvanceOrderButton"
+import { RateMealButton } from "components/ratings/RateMealButton"
+import { useRatingRefusal } from "hooks/useRatingRefusal"
 import { useRoleInCompany } from "hooks/useRoleInCompany"
 import type { ReactElement } from "react"
 
@@ -18,8 +20,9 @@ export function OrderActions({ order }: { order: Order }): ReactElement | null {
   const canCall =
     role === "supervisor" && UNFINISHED_STATUSES.includes(order.status)
   const phone = canCall ? order.supplierPhone : null
+  const canRate = useRatingRefusal(order) === null
 
-  if (!nextStatus && !phone) {
+  if (!nextStatus && !phone && !canRate) {
     return null
   }
   return (
@@ -29,6 +32,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement | null {
       {nextStatus && nextStatus !== "cancelled" && (
         <AdvanceOrderButton order={order} toStatus={nextStatus} />
       )}
+      {canRate && <RateMealButton orderId={order.id} />}
     </Footer>
   )
 }

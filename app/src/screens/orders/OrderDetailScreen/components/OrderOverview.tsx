@@ -54,9 +54,9 @@ export function OrderOverview({ order }: { order: Order }): ReactElement {
       {order.note !== null && (
         <Notice icon={MessageSquareText} message={order.note} />
       )}
+      <OrderRatingSection order={order} />
       <Timeline order={order} />
       <OrderCalculation order={order} />
-      <OrderRatingSection order={order} />
       <SectionTitle
         title={formatCount(order.people.length, "person")}
         action={

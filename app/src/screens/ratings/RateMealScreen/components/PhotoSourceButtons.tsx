@@ -1,0 +1,93 @@
+import { useNavigation } from "@react-navigation/native"
+import { Button } from "components/controls/Button"
+import { Notice } from "components/feedback/Notice"
+import { useRuntime } from "hooks/useRuntime"
+import Camera from "lucide-react-native/icons/camera"
+import Images from "lucide-react-native/icons/images"
+import type { CameraAccess } from "platform/Photos"
+import { type ReactElement, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { Keyboard, Linking, View } from "react-native"
+import { layout } from "styles/layout"
+
+import type { PhotoSelection } from "../../usePhotoSelection"
+import { styles } from "../styles"
+
+type PhotoSourceButtonsProps = {
+  orderId: string
+  selection: PhotoSelection
+  isDisabled: boolean
+}
+
+export function PhotoSourceButtons({
+  orderId,
+  selection: { addFromPicker, addFromGallery },
+  isDisabled,
+}: PhotoSourceButtonsProps): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { camera } = useRuntime().platformServices.photos
+  const [cameraAccess, setCameraAccess] = useState<CameraAccess>()
+
+  async function openCamera(): Promise<void> {
+    if (camera.kind === "system") {
+      // Not awaited: older browsers report nothing when a picker is cancelled.
+      void addFromPicker(camera.takePhoto)
+      return
+    }
+    const access = await camera
+      .requestAccess()
+      .catch(() => "unavailable" as const)
+    setCameraAccess(access)
+    if (access === "granted") {
+      Keyboard.dismiss()
+      navigation.navigate("Camera", { orderId })
+    }
+  }
+
+  const galleryAction = {
+    label: t("ratings.camera.useGallery"),
+    onPress: () => void addFromGallery(),
+    isDisabled,
+  }
+  const settingsAction = {
+    label: t("ratings.camera.openSettings"),
+    onPress: () => Linking.openSettings(),
+  }
+
+  return (
+    <>
+      {cameraAccess === "denied" && (
+        <Notice
+          message={t("ratings.camera.denied")}
+          actions={[galleryAction, settingsAction]}
+        />
+      )}
+      {cameraAccess === "unavailable" && (
+        <Notice
+          message={t("ratings.camera.unavailable")}
+          actions={[galleryAction]}
+        />
+      )}
+      <View style={layout.wrappingRow}>
+        <View style={styles.photoSource}>
+          <Button
+            variant="secondary"
+            icon={Camera}
+            label={t("ratings.photos.camera")}
+            isDisabled={isDisabled}
+            onPress={openCamera}
+          />
+        </View>
+        <View style={styles.photoSource}>
+          <Button
+            {...galleryAction}
+            variant="secondary"
+            icon={Images}
+            label={t("ratings.photos.gallery")}
+          />
+        </View>
+      </View>
+    </>
+  )
+}

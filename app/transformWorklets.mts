@@ -1,0 +1,25 @@
+import { transformAsync } from "@babel/core"
+import type { Rolldown } from "vite"
+
+/**
+ * Runs the Babel plugin of Worklets on the photo viewer. Its Reanimated hooks
+ * have no dependency arrays, so without the plugin they never update.
+ */
+export function transformWorklets(): Rolldown.Plugin {
+  return {
+    name: "transform-worklets",
+    transform: {
+      filter: { id: /node_modules.react-native-gesture-image-viewer.lib/ },
+      async handler(code, filename) {
+        const result = await transformAsync(code, {
+          filename,
+          configFile: false,
+          plugins: [
+            ["react-native-worklets/plugin", { omitNativeOnlyData: true }],
+          ],
+        })
+        return result?.code
+      },
+    },
+  }
+}
