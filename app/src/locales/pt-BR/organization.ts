@@ -31,7 +31,7 @@ export const organization = {
       external: "Trabalho em campo: fazenda, obra, talhão.",
       internal: "Dentro da empresa: sede, oficina, fábrica.",
     },
-    changeSupplier: "Ver ou trocar quem atende a frente",
+    changeSupplier: "Ver ou alterar quem atende a frente",
     deactivate: "Desativar frente",
     deactivateTitle: "Desativar frente?",
     deactivateMessage:
@@ -63,7 +63,7 @@ export const organization = {
       "Os funcionários vão junto. Os pedidos já feitos continuam em {{name}}.",
     supervisor: "Supervisor",
     noSupervisor: "Sem supervisor",
-    supervisorHint: "A lista mostra os supervisores com acesso à frente.",
+    supervisorHint: "Só aparece quem tem acesso à frente.",
     noSupervisorsHint:
       "A frente ainda não tem supervisores. Você pode escolher depois.",
     supervisorOutOfScope:
@@ -101,9 +101,11 @@ export const organization = {
     noUser: "Ninguém recebe os pedidos",
     receivesOrders: "Recebe os pedidos",
     ownPrices: "Preços próprios",
-    choose: "Escolher",
-    chooseNamed: "Escolher {{name}}",
-    chosen: "{{name}} agora atende esta frente",
+    frontHint:
+      "Com mais de um restaurante, o supervisor escolhe a cada pedido. Para retirar um, abra-o e desmarque a frente.",
+    add: "Incluir",
+    addNamed: "Incluir {{name}}",
+    added: "{{name}} agora atende esta frente",
   },
   supplier: {
     new: "Novo restaurante",
@@ -151,12 +153,12 @@ export const organization = {
         action: "Definir preços",
       },
       front: {
-        title: "Frente",
+        title: "Primeira frente",
         hint: "O local de trabalho: uma fazenda, uma obra, a sede.",
         action: "Criar frente",
       },
       team: {
-        title: "Equipe",
+        title: "Primeira equipe",
         hint: "A turma que trabalha junta. Cada pedido é de uma equipe.",
         action: "Criar equipe",
       },

@@ -1,6 +1,7 @@
 import { FrontFormScreen } from "screens/organization/FrontFormScreen/FrontFormScreen"
 import { SupplierFormScreen } from "screens/organization/SupplierFormScreen/SupplierFormScreen"
 import { SuppliersScreen } from "screens/organization/SuppliersScreen/SuppliersScreen"
+import { TeamDetailScreen } from "screens/organization/TeamDetailScreen/TeamDetailScreen"
 import { TeamFormScreen } from "screens/organization/TeamFormScreen/TeamFormScreen"
 
 import { useIsAdmin } from "../conditions"
@@ -15,6 +16,11 @@ export const organizationRoutes = {
     if: useIsAdmin,
     screen: TeamFormScreen,
     linking: "equipes/cadastro",
+  },
+  TeamDetail: {
+    if: useIsAdmin,
+    screen: TeamDetailScreen,
+    linking: "equipes/:teamId",
   },
   Suppliers: {
     if: useIsAdmin,

@@ -1,6 +1,5 @@
 import { formatAmount } from "@matula/domain/format/numbers"
-import { parseCurrency } from "@matula/domain/format/parseInput"
-import { priceCentsSchema } from "@matula/domain/settings/schemas"
+import { priceTextSchema } from "@matula/domain/settings/formSchemas"
 import { parsePhone } from "@matula/domain/suppliers/parsePhone"
 import {
   phoneSchema,
@@ -11,10 +10,8 @@ import * as z from "zod"
 
 const ownPriceSchema = z
   .string()
-  .trim()
-  .transform((text) => (text ? parseCurrency(text) : undefined))
-  .pipe(z.number("Informe o preço em reais, como 22,50.").optional())
-  .pipe(priceCentsSchema.optional())
+  .transform((text) => text.trim() || undefined)
+  .pipe(priceTextSchema.optional())
 
 /** Turns the typed text into the API's supplier fields. */
 export const supplierFormSchema = supplierFieldsSchema.extend({

@@ -3,4 +3,5 @@ import { spacing } from "styles/tokens"
 
 export const styles = StyleSheet.create({
   heading: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+  hint: { paddingTop: spacing.lg },
 })

@@ -20,6 +20,7 @@ import type { Organization } from "services/api/organization"
 import { DeactivateButton } from "../../components/DeactivateButton"
 import { InactiveNotice } from "../../components/InactiveNotice"
 import { FrontKindField } from "./FrontKindField"
+import { FrontSupplierField } from "./FrontSupplierField"
 
 type FrontFormProps = { organization: Organization; front: Front | undefined }
 
@@ -39,7 +40,7 @@ function getDeactivationRefusal(
 }
 
 export function FrontForm({
-  organization: { companyId, teams },
+  organization: { companyId, teams, suppliers },
   front,
 }: FrontFormProps): ReactElement {
   const { t } = useTranslation()
@@ -83,6 +84,7 @@ export function FrontForm({
       <FrontKindField />
       {front?.active && (
         <>
+          <FrontSupplierField frontId={front.id} suppliers={suppliers} />
           <DeactivateButton
             kind="front"
             name={front.name}

@@ -16,6 +16,7 @@ import { DeactivateButton } from "../../components/DeactivateButton"
 import { InactiveNotice } from "../../components/InactiveNotice"
 import { supplierFormSchema, toFormValues } from "../supplierFormSchema"
 import { OwnPriceFields } from "./OwnPriceFields"
+import { RestaurantUsers } from "./RestaurantUsers"
 
 type SupplierFormProps = {
   organization: Organization
@@ -25,7 +26,7 @@ type SupplierFormProps = {
 }
 
 export function SupplierForm({
-  organization: { companyId },
+  organization: { companyId, fronts },
   supplier,
   initialFrontId,
 }: SupplierFormProps): ReactElement {
@@ -82,6 +83,9 @@ export function SupplierForm({
         hint={t("organization.supplier.phoneHint")}
         inputMode="tel"
       />
+      {supplier?.active && (
+        <RestaurantUsers supplier={supplier} fronts={fronts} />
+      )}
       <FrontsField
         name="frontIds"
         companyId={companyId}

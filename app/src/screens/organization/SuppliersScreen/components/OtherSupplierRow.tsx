@@ -4,6 +4,7 @@ import type { Supplier } from "@matula/domain/suppliers/schemas"
 import { TextButton } from "components/controls/TextButton"
 import { showErrorToast, showSuccessToast } from "components/feedback/toasts"
 import { ListRow } from "components/lists/ListRow"
+import Plus from "lucide-react-native/icons/plus"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useUpdateSupplierMutation } from "services/api/suppliers"
@@ -33,7 +34,7 @@ export function OtherSupplierRow({
     if (error) {
       showErrorToast(getErrorMessage(error))
     } else {
-      showSuccessToast(t("organization.suppliers.chosen", { name }))
+      showSuccessToast(t("organization.suppliers.added", { name }))
     }
   }
 
@@ -43,8 +44,9 @@ export function OtherSupplierRow({
       subtitle={formatFronts(frontIds, fronts)}
       trailing={
         <TextButton
-          label={t("organization.suppliers.choose")}
-          accessibilityLabel={t("organization.suppliers.chooseNamed", { name })}
+          icon={Plus}
+          label={t("organization.suppliers.add")}
+          accessibilityLabel={t("organization.suppliers.addNamed", { name })}
           isDisabled={isLoading}
           onPress={addFront}
         />

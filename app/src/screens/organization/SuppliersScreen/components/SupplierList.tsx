@@ -1,6 +1,7 @@
 import { coversFront } from "@matula/domain/access/scope"
 import type { Front } from "@matula/domain/fronts/schemas"
 import type { Supplier } from "@matula/domain/suppliers/schemas"
+import { Caption } from "components/display/Caption"
 import { SectionTitle } from "components/display/SectionTitle"
 import { EmptyState } from "components/feedback/EmptyState"
 import { List } from "components/lists/List"
@@ -80,6 +81,13 @@ export function SupplierList({
         </>
       )}
       onRefresh={onRefresh}
+      ListFooterComponent={
+        rows.some((row) => row.section === "serving") ? (
+          <Caption style={styles.hint}>
+            {t("organization.suppliers.frontHint")}
+          </Caption>
+        ) : null
+      }
       ListEmptyComponent={
         <EmptyState
           icon={ChefHat}

@@ -1,0 +1,49 @@
+import { formatNumber } from "@matula/domain/format/numbers"
+import type { Membership } from "@matula/domain/memberships/schemas"
+import type { Team } from "@matula/domain/teams/schemas"
+import { SectionTitle } from "components/display/SectionTitle"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { useUpdateTeamMutation } from "services/api/teams"
+import { joinDetails } from "utils/joinDetails"
+
+import { InactiveNotice } from "../../components/InactiveNotice"
+import { styles } from "../styles"
+import { TeamSupervisor } from "./TeamSupervisor"
+
+type TeamOverviewProps = { team: Team; memberships: Membership[] }
+
+export function TeamOverview({
+  team,
+  memberships,
+}: TeamOverviewProps): ReactElement {
+  const { t } = useTranslation()
+  const [updateTeam] = useUpdateTeamMutation()
+  if (!team.active) {
+    return (
+      <View style={styles.overview}>
+        <InactiveNotice
+          kind="team"
+          onReactivate={() =>
+            updateTeam({ id: team.id, active: true }).unwrap()
+          }
+        />
+      </View>
+    )
+  }
+  return (
+    <View style={styles.overview}>
+      <SectionTitle title={t("organization.team.supervisor")} />
+      <TeamSupervisor team={team} memberships={memberships} />
+      <View style={styles.membersTitle}>
+        <SectionTitle
+          title={joinDetails(
+            t("organization.team.members"),
+            formatNumber(team.activeEmployeeCount)
+          )}
+        />
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,7 @@
+import { StyleSheet } from "react-native"
+import { spacing } from "styles/tokens"
+
+export const styles = StyleSheet.create({
+  overview: { gap: spacing.sm, paddingTop: spacing.md },
+  membersTitle: { paddingTop: spacing.sm },
+})
