@@ -12,7 +12,7 @@ import {
 import { formatNumber } from "../format/numbers"
 import { MAX_PEOPLE_PER_ORDER } from "../limits"
 import { mealPricesSchema } from "../settings/schemas"
-import { ORDER_STATUSES, ORDER_TYPES } from "./enums"
+import { MEALS, ORDER_STATUSES, ORDER_TYPES } from "./enums"
 
 const statusSchema = z.enum(ORDER_STATUSES)
 
@@ -55,6 +55,9 @@ export const orderQuerySchema = pageQuerySchema.extend({
   status: createFilterSchema(statusSchema),
   type: createFilterSchema(z.enum(ORDER_TYPES)),
   orderNumber: createFilterSchema(z.coerce.number().pipe(z.int32())),
+  /** Orders that include one of these meals, at one of `unitPriceCents`. */
+  meal: createFilterSchema(z.enum(MEALS)),
+  unitPriceCents: createFilterSchema(z.coerce.number().pipe(z.int32())),
   startDate: dateSchema.optional(),
   endDate: dateSchema.optional(),
   isOverdue: booleanFilterSchema,

@@ -1,4 +1,5 @@
 import type { ListFilters } from "@matula/domain/api/lists"
+import { type Meal, MEALS } from "@matula/domain/orders/enums"
 import type { OrderQuery } from "@matula/domain/orders/schemas"
 import { STATUSES_BEFORE_READY } from "@matula/domain/orders/status"
 import { toLocalDateTime } from "@matula/domain/time/localTime"
@@ -9,6 +10,12 @@ import type { Tables } from "../database/tables"
 import { hasRatingExpression } from "./selectOrders"
 
 const eb = expressionBuilder<Tables, "orders">()
+
+const priceColumns = {
+  coffee: "orders.priceCoffee",
+  lunch: "orders.priceLunch",
+  dinner: "orders.priceDinner",
+} as const
 
 /** The SQL form of `isOverdue`. */
 export function matchOverdueOrders(now: Date): Condition {
@@ -26,6 +33,16 @@ export function matchOrdersOfEmployees(employeeIds: string[]): Condition {
       .whereRef("orderPeople.orderId", "=", "orders.id")
       .where(matchAny("orderPeople.employeeId", employeeIds))
   )
+}
+
+function matchOrdersWithMeal(
+  meal: Meal,
+  unitPricesCents: number[] | undefined
+): Condition {
+  return eb.and([
+    eb(`orders.${meal}Qty`, ">", 0),
+    matchAny(priceColumns[meal], unitPricesCents),
+  ])
 }
 
 /** The scope applies `companyId`, and `matchOrderSearch` applies `searchText`. */
@@ -50,6 +67,12 @@ export function matchOrderFilters(
   }
   if (filters.employeeId) {
     conditions.push(matchOrdersOfEmployees(filters.employeeId))
+  }
+  if (filters.meal || filters.unitPriceCents) {
+    const mealConditions = (filters.meal ?? MEALS).map((meal) =>
+      matchOrdersWithMeal(meal, filters.unitPriceCents)
+    )
+    conditions.push(eb.or(mealConditions))
   }
   if (filters.isOverdue !== undefined) {
     const isOverdue = matchOverdueOrders(now)
