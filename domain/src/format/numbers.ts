@@ -25,3 +25,8 @@ export function formatCurrency(cents: number): string {
 export function formatLiters(liters: number): string {
   return `${formatNumber(liters)} L`
 }
+
+/** 0.1234 → "12,3%" */
+export function formatPercent(fraction: number): string {
+  return `${formatNumber(Math.round(fraction * 1000) / 10)}%`
+}

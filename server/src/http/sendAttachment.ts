@@ -3,7 +3,7 @@ import type { Readable } from "node:stream"
 import { toSearchKey } from "@matula/domain/text/search"
 import type { FastifyReply } from "fastify"
 
-type Attachment = {
+export type Attachment = {
   /** With its extension. Any text is safe: see `toSafeFileName`. */
   fileName: string
   contentType: string
