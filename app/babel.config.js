@@ -13,4 +13,6 @@ module.exports = {
     // Must be the last plugin.
     "react-native-worklets/plugin",
   ],
+  // Metro implements `import()` itself; Jest does not.
+  env: { test: { plugins: ["@babel/plugin-transform-dynamic-import"] } },
 }

@@ -38,6 +38,13 @@ export function readIdentifier(cell: Cell | undefined): string {
     : readText(cell).replace(/^'(?=\d)/, "")
 }
 
+/** Also reads "４１２" as "412", and "1 234" as "1234". */
+export function readRegistration(cell: Cell | undefined): string {
+  const registration = readIdentifier(cell)
+  const digits = registration.normalize("NFKC").replaceAll(" ", "")
+  return /^\d+$/.test(digits) ? digits : registration
+}
+
 /** Refuses an identifier that the spreadsheet program has converted with loss. */
 export function requireIntactIdentifier(
   cell: Cell | undefined,

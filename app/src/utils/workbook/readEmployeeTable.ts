@@ -1,7 +1,12 @@
 import type { ImportRow } from "@matula/domain/imports/schemas"
 import { utils } from "xlsx"
 
-import { readIdentifier, readText, requireIntactIdentifier } from "./cellValues"
+import {
+  readIdentifier,
+  readRegistration,
+  readText,
+  requireIntactIdentifier,
+} from "./cellValues"
 import { type ColumnIndexes, matchHeader } from "./matchHeader"
 import type { Cell, Sheet } from "./readVisibleSheets"
 
@@ -11,28 +16,37 @@ type TableRow = {
   columns: ColumnIndexes
 }
 
-/** The start of a report's total, page footer or group heading. */
-const REPORT_LABEL_PATTERN =
-  /^((sub-?)?tota(l|is)\b|p[áa]gina\b|(emitido|gerado|impresso) (em|por)\b|\p{L}[^\d:]*:)/iu
+const TOTAL_PATTERN = /^(sub-?)?tota(l|is)\b/i
+/** "Página 2", "Emitido em 08/01/2027", "Setor: Plantio 1" */
+const CAPTION_PATTERN =
+  /^(p[áa]gina\b|(emitido|gerado|impresso) (em|por)\b|[^\d:]+:)/i
 
-/** True for a total, a footer or a heading inside the table. */
-function isReportRow({ cells, columns }: TableRow, row: ImportRow): boolean {
-  if (REPORT_LABEL_PATTERN.test(row.registration)) {
-    return true
-  }
-  if (row.registration && row.fullName && row.teamName) {
-    return false
-  }
-  const texts = cells.map(readText).filter(Boolean)
-  const hasOnlyLabels =
-    texts.length > 0 && texts.every((text) => REPORT_LABEL_PATTERN.test(text))
-  const isMergedAcrossTable = cells.some((cell) =>
-    Object.values(columns).every(
-      (index) =>
-        cell?.merge && cell.merge.s.c <= index && index <= cell.merge.e.c
-    )
+function isReportLabel(text: string): boolean {
+  return TOTAL_PATTERN.test(text) || CAPTION_PATTERN.test(text)
+}
+
+function isMergedAcrossTable({ cells, columns }: TableRow): boolean {
+  const indexes = Object.values(columns)
+  return cells.some(
+    (cell) =>
+      cell?.merge &&
+      cell.merge.s.c <= Math.min(...indexes) &&
+      cell.merge.e.c >= Math.max(...indexes)
   )
-  return hasOnlyLabels || isMergedAcrossTable
+}
+
+/** True for a total, a page footer or a group heading inside the table. */
+function isReportRow(tableRow: TableRow, row: ImportRow): boolean {
+  if (row.registration && row.fullName && row.teamName) {
+    return TOTAL_PATTERN.test(row.registration)
+  }
+  const texts = tableRow.cells.map(readText).filter(Boolean)
+  const hasOnlyLabels = texts.length > 0 && texts.every(isReportLabel)
+  return (
+    isReportLabel(row.registration) ||
+    hasOnlyLabels ||
+    isMergedAcrossTable(tableRow)
+  )
 }
 
 /** False for a blank row, and for the lower part of vertically merged cells. */
@@ -48,7 +62,7 @@ function readEmployeeRow(tableRow: TableRow): ImportRow | null {
   const { cells, rowIndex, columns } = tableRow
   const row = {
     rowNumber: rowIndex + 1,
-    registration: readIdentifier(cells[columns.registration]),
+    registration: readRegistration(cells[columns.registration]),
     fullName: readText(cells[columns.fullName]),
     teamName: readIdentifier(cells[columns.teamName]),
   }

@@ -1,3 +1,4 @@
+import PizZip from "pizzip"
 import { type CellObject, type Range, read, type WorkBook } from "xlsx"
 
 import { requireImportableSize } from "./requireImportableSize"
@@ -11,11 +12,11 @@ export type Cell = CellObject & {
 /** Sparse: an empty row or cell is a hole. */
 export type Sheet = { name: string; rows: (Cell | undefined)[][] }
 
-// The library would read anything else as text, guessing its encoding.
-const FILE_SIGNATURES = [
-  [0x50, 0x4b, 0x03, 0x04], // ZIP: .xlsx and .ods
-  [0xd0, 0xcf, 0x11, 0xe0], // Compound File: .xls
-  [0x09, 0x00], // BIFF2 .xls, which older payroll systems write
+/** An .xlsx or .ods file is a ZIP archive. */
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04]
+const XLS_SIGNATURES = [
+  [0xd0, 0xcf, 0x11, 0xe0], // Compound File
+  [0x09, 0x00], // BIFF2, which older payroll systems write
   [0x09, 0x02], // BIFF3
   [0x09, 0x04], // BIFF4
   [0x09, 0x08], // BIFF5 and BIFF8 without the Compound File
@@ -25,20 +26,35 @@ const FILE_SIGNATURES = [
 const ENCRYPTION_PATTERN = /password|ODS Encryption/i
 const OTHER_DOCUMENT_PATTERN = /find workbook|Unsupported ZIP file/i
 
+function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
+  return signature.every((byte, index) => bytes[index] === byte)
+}
+
+/**
+ * Verifies the archive's checksums, and returns it uncompressed. The xlsx
+ * library verifies none: on damaged data it returns wrong text, or never returns.
+ */
+function inflateArchive(bytes: Uint8Array): Uint8Array {
+  const archive = new PizZip(bytes, { checkCRC32: true })
+  return archive.generate({ type: "uint8array", compression: "STORE" })
+}
+
 function readWorkbook(bytes: Uint8Array): WorkBook {
   requireImportableSize(bytes.length)
   if (bytes.length === 0) {
     throw new WorkbookError({ code: "empty_file" })
   }
-  const hasSignature = FILE_SIGNATURES.some((signature) =>
-    signature.every((byte, index) => bytes[index] === byte)
+  const isZip = hasSignature(bytes, ZIP_SIGNATURE)
+  const isXls = XLS_SIGNATURES.some((signature) =>
+    hasSignature(bytes, signature)
   )
-  if (!hasSignature) {
+  // The xlsx library would read any other file as text, guessing its encoding.
+  if (!isZip && !isXls) {
     throw new WorkbookError({ code: "unsupported_format" })
   }
 
   try {
-    return read(bytes, {
+    return read(isZip ? inflateArchive(bytes) : bytes, {
       dense: true,
       cellNF: true,
       cellHTML: false,
