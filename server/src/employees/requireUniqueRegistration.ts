@@ -1,6 +1,5 @@
 import { toRegistrationKey } from "@matula/domain/employees/toRegistrationKey"
 
-import { matchSearchText } from "../database/conditions"
 import type { Database } from "../database/createDatabase"
 import { ApiError } from "../http/ApiError"
 
@@ -13,14 +12,13 @@ export async function requireUniqueRegistration(
   employee: { id?: string; companyId: string; registration: string }
 ): Promise<void> {
   const key = toRegistrationKey(employee.registration)
-  const candidates = await transaction
+  const otherEmployees = await transaction
     .selectFrom("employees")
     .select(["registration", "fullName", "active"])
     .where("companyId", "=", employee.companyId)
     .where("id", "is distinct from", employee.id ?? null)
-    .where(matchSearchText("employees.searchKey", key))
     .execute()
-  const duplicate = candidates.find(
+  const duplicate = otherEmployees.find(
     ({ registration }) => toRegistrationKey(registration) === key
   )
   if (duplicate) {

@@ -3,6 +3,7 @@ import { expect, it } from "vitest"
 import { getRowOutcome } from "../getRowOutcome"
 import { planImport } from "../planImport"
 import type { ImportRow } from "../schemas"
+import { listMissingTeams } from "../teamNames"
 
 const teams = [
   { id: "planting", name: "Plantio 1", active: true },
@@ -81,6 +82,7 @@ it.each([
   ["900", "900"],
   ["900", "00900"],
   ["c5", "C5"],
+  ["1.234", "1234"],
   ["00412", "00412"],
 ])("rejects both rows when the file has %s and %s", (first, second) => {
   const plan = planRows({ registration: first }, {}, { registration: second })
@@ -88,6 +90,18 @@ it.each([
   expect(plan.errors.map((error) => error.message)).toEqual([
     `A matrícula ${first} se repete nas linhas 2 e 4.`,
     `A matrícula ${second} se repete nas linhas 2 e 4.`,
+  ])
+})
+
+it("lists each missing team once, whatever its spellings", () => {
+  const { errors } = planRows(
+    { teamName: "Irrigação 2" },
+    { teamName: "IRRIGACAO2" },
+    { teamName: "Viveiro" }
+  )
+
+  expect(listMissingTeams(errors)).toEqual([
+    { name: "Irrigação 2", rowCount: 2 },
   ])
 })
 
