@@ -1,10 +1,10 @@
+import { useCompanyTeams } from "hooks/useCompanyTeams"
 import { useSelectedCompany } from "hooks/useSelectedCompany"
 import uniqBy from "lodash/uniqBy"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useListFrontsQuery } from "services/api/fronts"
 import { useListSuppliersQuery } from "services/api/suppliers"
-import { useListTeamsQuery } from "services/api/teams"
 import { useAppSelector } from "store/hooks"
 import { selectMemberships } from "store/session/slice"
 import { joinDetails } from "utils/joinDetails"
@@ -39,9 +39,7 @@ export function FrontFilter(props: FilterProps<string>): ReactElement {
 export function TeamFilter(props: FilterProps<string>): ReactElement {
   const { t } = useTranslation()
   const describeCompany = useCompanyDescription()
-  const { data: teams = [] } = useListTeamsQuery({
-    companyId: useSelectedCompany().companyIds,
-  })
+  const { currentData: teams = [] } = useCompanyTeams()
   const options = teams.map((team) => ({
     value: team.id,
     label: team.name,

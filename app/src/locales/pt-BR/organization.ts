@@ -134,6 +134,15 @@ export const organization = {
     inactiveNotice:
       "Este restaurante está desativado e não recebe novos pedidos.",
   },
+  employee: {
+    deactivate: "Desativar funcionário",
+    deactivateTitle: "Desativar funcionário?",
+    deactivateMessage:
+      "{{name}} deixa de aparecer para os supervisores. Os pedidos já feitos não mudam, e você pode reativar o cadastro depois.",
+    deactivated: "Funcionário desativado",
+    reactivated: "Funcionário reativado",
+    inactiveNotice: "Este cadastro está desativado e não entra em pedidos.",
+  },
   frontsField: {
     allHint: "Inclui as que forem criadas depois",
     some: "Só algumas frentes",

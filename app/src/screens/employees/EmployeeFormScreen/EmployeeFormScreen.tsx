@@ -44,9 +44,7 @@ export function EmployeeFormScreen({
       >
         <Button
           label={t("employees.form.newTeam")}
-          onPress={() =>
-            navigation.navigate("Home", { screen: "Organization" })
-          }
+          onPress={() => navigation.navigate("TeamForm")}
         />
       </EmptyState>
     )

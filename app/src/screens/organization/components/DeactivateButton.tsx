@@ -9,7 +9,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 type DeactivateButtonProps = {
-  kind: "front" | "team" | "supplier"
+  kind: "front" | "team" | "supplier" | "employee"
   name: string
   /** Why the record cannot be deactivated. It disables the button. */
   refusal?: string

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next"
 import { getErrorMessage } from "services/http/errors"
 
 type InactiveNoticeProps = {
-  kind: "front" | "team" | "supplier"
+  kind: "front" | "team" | "supplier" | "employee"
   /** Rejects with the request's error. */
   onReactivate: () => Promise<unknown>
 }

@@ -5,13 +5,19 @@ import {
   employeeFieldsSchema,
 } from "@matula/domain/employees/schemas"
 import type { Team } from "@matula/domain/teams/schemas"
+import { useNavigation } from "@react-navigation/native"
+import { Icon } from "components/display/Icon"
 import { Form } from "components/forms/Form"
 import { FormSelectField } from "components/forms/FormSelectField"
 import { FormTextField } from "components/forms/FormTextField"
+import { ListRow } from "components/lists/ListRow"
 import { useSelectedCompany } from "hooks/useSelectedCompany"
+import Utensils from "lucide-react-native/icons/utensils"
 import type { ReactElement } from "react"
 import { useForm, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
+import { DeactivateButton } from "screens/organization/components/DeactivateButton"
+import { InactiveNotice } from "screens/organization/components/InactiveNotice"
 import {
   useCreateEmployeeMutation,
   useUpdateEmployeeMutation,
@@ -32,6 +38,7 @@ export function EmployeeForm({
   initialTeamId,
 }: EmployeeFormProps): ReactElement {
   const { t } = useTranslation()
+  const navigation = useNavigation()
   const companyId = useSelectedCompany().id
   const [createEmployee] = useCreateEmployeeMutation()
   const [updateEmployee] = useUpdateEmployeeMutation()
@@ -72,6 +79,14 @@ export function EmployeeForm({
       }}
       onSubmit={saveEmployee}
     >
+      {employee?.active === false && (
+        <InactiveNotice
+          kind="employee"
+          onReactivate={() =>
+            updateEmployee({ id: employee.id, teamId, active: true }).unwrap()
+          }
+        />
+      )}
       <FormTextField
         name="fullName"
         label={t("employees.form.fullName")}
@@ -98,6 +113,25 @@ export function EmployeeForm({
         options={teamOptions}
         hint={isMoving ? t("employees.move.hint") : undefined}
       />
+      {employee && (
+        <ListRow
+          title={t("employees.form.mealHistory")}
+          subtitle={t("employees.form.mealHistoryHint")}
+          leading={<Icon icon={Utensils} />}
+          onPress={() =>
+            navigation.navigate("MealHistory", { employeeId: employee.id })
+          }
+        />
+      )}
+      {employee?.active && (
+        <DeactivateButton
+          kind="employee"
+          name={employee.fullName}
+          onDeactivate={() =>
+            updateEmployee({ id: employee.id, active: false }).unwrap()
+          }
+        />
+      )}
     </Form>
   )
 }

@@ -38,7 +38,7 @@ export function MissingTeamsNotice({
       <Notice
         icon={Network}
         message={t("imports.missingTeams.needsFront")}
-        onPress={() => navigation.navigate("Home", { screen: "Organization" })}
+        onPress={() => navigation.navigate("FrontForm")}
       />
     )
   }
