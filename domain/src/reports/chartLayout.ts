@@ -5,7 +5,7 @@ import { sumNumbers } from "./totals"
 
 export type ChartMetric = "cost" | "quantity"
 
-type ChartFrame = { width: number; height: number; fontSize: number }
+export type ChartFrame = { width: number; height: number; fontSize: number }
 type Segment = { meal: Meal; y: number; height: number }
 
 /** The geometry that the screen and the PDF both draw, from the top left. */
@@ -82,7 +82,7 @@ export function calculateChartLayout(
   const columnWidth = (width - plotLeft) / bars.length
   const barLabels = bars.map((bar) => bar.label)
   const labelInterval = Math.ceil(
-    (estimateMaxWidth(barLabels, fontSize) + fontSize / 2) / columnWidth
+    (estimateMaxWidth(barLabels, fontSize) + fontSize) / columnWidth
   )
 
   function stackSegments(bar: ChartBar): Segment[] {

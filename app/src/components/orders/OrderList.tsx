@@ -1,3 +1,4 @@
+import type { OrderSummary } from "@matula/domain/orders/schemas"
 import { PagedList } from "components/lists/PagedList"
 import type { ReactElement } from "react"
 import {
@@ -15,6 +16,21 @@ type OrderListProps = {
   header?: ReactElement
 }
 
+/** An order's row, below a heading when it is the first of its date. */
+export function renderDatedOrder(
+  order: OrderSummary,
+  previousOrder: OrderSummary | undefined
+): ReactElement {
+  return (
+    <>
+      {order.serviceDate !== previousOrder?.serviceDate && (
+        <DateHeading date={order.serviceDate} />
+      )}
+      <OrderRow order={order} />
+    </>
+  )
+}
+
 /** Orders grouped by date, latest first. */
 export function OrderList({
   filters,
@@ -27,14 +43,7 @@ export function OrderList({
       query={query}
       emptyState={emptyState}
       ListHeaderComponent={header}
-      renderItem={(order, previousOrder) => (
-        <>
-          {order.serviceDate !== previousOrder?.serviceDate && (
-            <DateHeading date={order.serviceDate} />
-          )}
-          <OrderRow order={order} />
-        </>
-      )}
+      renderItem={renderDatedOrder}
     />
   )
 }

@@ -1,1 +1,81 @@
-export const reports = {} as const
+export const reports = {
+  totalCost: "Custo total",
+  searchOrders: "Buscar pedido",
+  pickedUpOrders: "Retirados",
+  notPickedUpOrders: "Não retirados",
+  cancelledOrders: "Cancelados",
+  empty: {
+    title: "Nenhum pedido no período",
+    message: "Escolha outro período ou outros filtros.",
+  },
+  chart: {
+    metric: "Valor do gráfico",
+    metrics: { cost: "Custo (R$)", quantity: "Quantidade (Qtd.)" },
+    metricSymbols: { cost: "R$", quantity: "Qtd." },
+    titles: {
+      cost: "Custo por {{unit}} (R$)",
+      quantity: "Refeições por {{unit}}",
+    },
+    hint: "Toque em uma barra",
+    previousBar: "Barra anterior",
+    nextBar: "Próxima barra",
+  },
+  meals: {
+    title: "Por refeição",
+    quantity: "{{quantity}} un.",
+    averagePrice: "média {{price}}",
+  },
+  figuresTitle: "Resumo",
+  breakdowns: {
+    title: "Detalhamento",
+    labels: {
+      day: "Dia",
+      company: "Empresa",
+      front: "Frente",
+      team: "Equipe",
+      supplier: "Restaurante",
+      employee: "Funcionário",
+      type: "Tipo",
+      order: "Pedidos",
+    },
+    screenTitle: "Custo por {{label}}",
+    showAll: "Ver lista completa",
+    noOrders: "Sem pedidos",
+    onTime: "{{percent}} no horário · {{onTimeCount}} de {{readyCount}}",
+    noEmployeesTitle: "Ninguém encontrado",
+    noEmployeesMessage: "Só aparece aqui quem está em um pedido do período.",
+  },
+  statement: {
+    title: "Medição",
+    linkTitle: "Medição dos restaurantes",
+    linkDescription: "Confira a fatura, preço por preço",
+    subtotal: "Subtotal {{label}}",
+    showNotPickedUp: "Ver os pedidos não retirados",
+    cancelled_one: "{{orders}} cancelado não entra na medição.",
+    cancelled_other: "{{orders}} cancelados não entram na medição.",
+  },
+  export: {
+    title: "Exportar",
+    content: "Conteúdo",
+    format: "Formato",
+    formats: { csv: "Planilha CSV", pdf: "Documento PDF" },
+    submit: "Exportar {{format}}",
+    withFilters: "com os filtros da tela",
+    groupings: {
+      day: {
+        title: "Por dia",
+        description: "Custo de cada refeição, dia a dia",
+      },
+      order: { title: "Pedidos", description: "Uma linha para cada pedido" },
+      front: { title: "Por frente", description: "Rateio entre as frentes" },
+      employee: {
+        title: "Por funcionário",
+        description: "Refeições e custo de cada pessoa",
+      },
+      supplier: {
+        title: "Medição",
+        description: "Por restaurante, refeição e preço",
+      },
+    },
+  },
+} as const

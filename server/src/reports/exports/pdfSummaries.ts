@@ -1,17 +1,10 @@
 import { formatCount } from "@matula/domain/format/counts"
-import {
-  formatCurrency,
-  formatLiters,
-  formatNumber,
-} from "@matula/domain/format/numbers"
+import { formatCurrency } from "@matula/domain/format/numbers"
 import { chartUnitLabels, getChartUnit } from "@matula/domain/reports/chartBars"
 import { describeCostChange } from "@matula/domain/reports/describeCostChange"
+import { listReportFigures } from "@matula/domain/reports/listReportFigures"
 import type { PeriodTotals, Report } from "@matula/domain/reports/schemas"
 import { getPickupLabel } from "@matula/domain/reports/statement"
-import {
-  calculateAverageCents,
-  countMeals,
-} from "@matula/domain/reports/totals"
 
 import type { PdfSection } from "../../pdf/layout"
 import { createCaption, createFigures, createHeading } from "../../pdf/sections"
@@ -33,30 +26,12 @@ export function createCostFigures(totals: PeriodTotals): PdfSection {
   )
 }
 
-function createConsumptionFigures(report: Report): PdfSection {
-  const mealCount = countMeals(report)
-
-  function formatAverage(count: number): string {
-    return formatCurrency(calculateAverageCents(report.totalCents, count))
-  }
-
-  return createFigures([
-    { label: "Refeições", value: formatNumber(mealCount) },
-    { label: "Média por refeição", value: formatAverage(mealCount) },
-    { label: "Média por dia", value: formatAverage(report.byDay.length) },
-    {
-      label: `Gelo · ${formatCount(report.iceBottles, "bottle")}`,
-      value: formatLiters(report.iceLiters),
-    },
-  ])
-}
-
 /** What precedes the table by day: figures, the chart and the table by meal. */
 export async function createOverview(report: Report): Promise<PdfSection[]> {
   const unitLabel = chartUnitLabels[getChartUnit(report.byDay.length)]
   return [
     createCostFigures(report),
-    createConsumptionFigures(report),
+    createFigures(listReportFigures(report)),
     createCaption(
       `${describeCostChange(report)}. Cancelados: ${formatCount(report.cancelledOrderCount, "order")}.`
     ),

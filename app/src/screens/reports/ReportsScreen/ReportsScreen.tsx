@@ -1,15 +1,49 @@
 import { StackScreen } from "components/layout/StackScreen"
 import { TabScreen } from "components/layout/TabScreen"
+import { useSelectedCompany } from "hooks/useSelectedCompany"
+import { useHasOrdersTab } from "navigation/conditions"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
+import { useWindowDimensions } from "react-native"
+
+import { ExportButton } from "../components/ExportButton"
+import { OrderSearchSubtitle } from "./components/OrderSearchSubtitle"
+import { ReportContent } from "./components/ReportContent"
+
+/** Below this, the export button's label would truncate the title. */
+const MIN_WIDTH_FOR_LABEL = 340
 
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation()
-  return <TabScreen title={t("tabs.Reports")}>{null}</TabScreen>
+  const hasOrdersTab = useHasOrdersTab()
+  const { width, fontScale } = useWindowDimensions()
+  return (
+    <TabScreen
+      title={t("tabs.Reports")}
+      subtitle={hasOrdersTab ? undefined : <OrderSearchSubtitle />}
+      action={
+        <ExportButton
+          initialGrouping="day"
+          hasLabel={width / fontScale >= MIN_WIDTH_FOR_LABEL}
+        />
+      }
+    >
+      <ReportContent />
+    </TabScreen>
+  )
 }
 
 /** A supervisor has no Reports tab, and opens this from Orders. */
 export function SupervisorReportsScreen(): ReactElement {
   const { t } = useTranslation()
-  return <StackScreen title={t("tabs.Reports")}>{null}</StackScreen>
+  const company = useSelectedCompany()
+  return (
+    <StackScreen
+      title={t("tabs.Reports")}
+      subtitle={company.label}
+      action={<ExportButton initialGrouping="day" />}
+    >
+      <ReportContent />
+    </StackScreen>
+  )
 }

@@ -1,0 +1,72 @@
+import { hasPermission } from "@matula/domain/access/permissions"
+import { Chip } from "components/controls/Chip"
+import { ChipRow } from "components/controls/ChipRow"
+import { OptionFilter } from "components/filters/OptionFilter"
+import { PeriodFilter } from "components/filters/PeriodFilter"
+import {
+  FrontFilter,
+  SupplierFilter,
+  TeamFilter,
+} from "components/filters/RecordFilters"
+import { Toolbar } from "components/layout/Toolbar"
+import { useSelectedCompany } from "hooks/useSelectedCompany"
+import X from "lucide-react-native/icons/x"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { useAppSelector } from "store/hooks"
+import { selectCompanyOptions } from "store/session/slice"
+
+import { useReportFilters } from "./useReportFilters"
+
+export function ReportFilterBar(): ReactElement {
+  const { t } = useTranslation()
+  const { role, companyIds } = useSelectedCompany()
+  const { selection, isDefault, updateSelection, clearSelection } =
+    useReportFilters()
+  const companyOptions = useAppSelector(selectCompanyOptions)
+    .filter(({ id }) => companyIds.includes(id))
+    .map(({ id, label }) => ({ value: id, label }))
+
+  return (
+    <Toolbar>
+      <ChipRow>
+        {!isDefault && (
+          <Chip
+            icon={X}
+            color="primary"
+            label={t("common.clear")}
+            onPress={clearSelection}
+          />
+        )}
+        <PeriodFilter
+          selection={selection.period}
+          onChange={(period) => updateSelection({ period })}
+        />
+        {companyOptions.length > 1 && (
+          <OptionFilter
+            title={t("account.company")}
+            options={companyOptions}
+            values={selection.companyId}
+            onChange={(companyId) => updateSelection({ companyId })}
+          />
+        )}
+        {hasPermission(role, "readOrganization") && (
+          <>
+            <FrontFilter
+              values={selection.frontId}
+              onChange={(frontId) => updateSelection({ frontId })}
+            />
+            <TeamFilter
+              values={selection.teamId}
+              onChange={(teamId) => updateSelection({ teamId })}
+            />
+            <SupplierFilter
+              values={selection.supplierId}
+              onChange={(supplierId) => updateSelection({ supplierId })}
+            />
+          </>
+        )}
+      </ChipRow>
+    </Toolbar>
+  )
+}

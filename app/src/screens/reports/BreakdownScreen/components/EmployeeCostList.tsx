@@ -1,0 +1,40 @@
+import { EmptyState } from "components/feedback/EmptyState"
+import { SearchField } from "components/forms/SearchField"
+import { Toolbar } from "components/layout/Toolbar"
+import { PagedList } from "components/lists/PagedList"
+import { useReportFilters } from "components/reports/useReportFilters"
+import { useServerSearch } from "hooks/useServerSearch"
+import SearchX from "lucide-react-native/icons/search-x"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { useListEmployeeCostsInfiniteQuery } from "services/api/reports"
+
+import { toEmployeeItem } from "../../breakdownItems"
+import { BreakdownRow } from "../../components/BreakdownRow"
+
+export function EmployeeCostList(): ReactElement {
+  const { t } = useTranslation()
+  const { filters } = useReportFilters()
+  const { field, searchText } = useServerSearch()
+  const query = useListEmployeeCostsInfiniteQuery({ ...filters, searchText })
+  return (
+    <>
+      <Toolbar>
+        <SearchField placeholder={t("common.searchPeople")} {...field} />
+      </Toolbar>
+      <PagedList
+        query={query}
+        renderItem={(employee) => (
+          <BreakdownRow item={toEmployeeItem(employee)} />
+        )}
+        emptyState={
+          <EmptyState
+            icon={SearchX}
+            title={t("reports.breakdowns.noEmployeesTitle")}
+            message={t("reports.breakdowns.noEmployeesMessage")}
+          />
+        }
+      />
+    </>
+  )
+}

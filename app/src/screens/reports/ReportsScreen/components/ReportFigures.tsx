@@ -1,0 +1,29 @@
+import { formatCount } from "@matula/domain/format/counts"
+import { listReportFigures } from "@matula/domain/reports/listReportFigures"
+import type { Report } from "@matula/domain/reports/schemas"
+import { SectionTitle } from "components/display/SectionTitle"
+import { type Tile, TileGrid } from "components/reports/TileGrid"
+import { useOpenReportOrders } from "components/reports/useOpenReportOrders"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { layout } from "styles/layout"
+
+export function ReportFigures({ report }: { report: Report }): ReactElement {
+  const { t } = useTranslation()
+  const openOrders = useOpenReportOrders()
+  const cancelledTile: Tile = {
+    label: t("reports.cancelledOrders"),
+    value: formatCount(report.cancelledOrderCount, "order"),
+    ...(report.cancelledOrderCount > 0 && {
+      onPress: () =>
+        openOrders(t("reports.cancelledOrders"), { status: ["cancelled"] }),
+    }),
+  }
+  return (
+    <View style={layout.tightStack}>
+      <SectionTitle title={t("reports.figuresTitle")} />
+      <TileGrid tiles={[...listReportFigures(report), cancelledTile]} />
+    </View>
+  )
+}

@@ -1,0 +1,81 @@
+import { formatPeriod } from "@matula/domain/format/dates"
+import {
+  EXPORT_FORMATS,
+  EXPORT_GROUPINGS,
+  type ExportFormat,
+  type ExportGrouping,
+} from "@matula/domain/reports/schemas"
+import { Button } from "components/controls/Button"
+import { SegmentedControl } from "components/controls/SegmentedControl"
+import { DownloadStatus } from "components/feedback/DownloadStatus"
+import { SelectionRow } from "components/lists/SelectionRow"
+import { useReportFilters } from "components/reports/useReportFilters"
+import { Sheet } from "components/sheets/Sheet"
+import { useFileDownload } from "hooks/useFileDownload"
+import { type ReactElement, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { joinDetails } from "utils/joinDetails"
+
+type ExportSheetProps = { initialGrouping: ExportGrouping; onClose: () => void }
+
+/** Closing the sheet cancels a running download. */
+export function ExportSheet({
+  initialGrouping,
+  onClose,
+}: ExportSheetProps): ReactElement {
+  const { t } = useTranslation()
+  const { filters } = useReportFilters()
+  const [groupBy, setGroupBy] = useState(initialGrouping)
+  const [format, setFormat] = useState<ExportFormat>("csv")
+  const { state, startDownload } = useFileDownload(onClose)
+
+  const footer = (
+    <>
+      <DownloadStatus state={state} />
+      <Button
+        label={t("reports.export.submit", { format: format.toUpperCase() })}
+        isLoading={state.status === "downloading"}
+        onPress={() =>
+          startDownload({
+            url: "/reports/export",
+            params: { ...filters, groupBy, format },
+          })
+        }
+      />
+    </>
+  )
+  return (
+    <Sheet
+      title={t("reports.export.title")}
+      subtitle={joinDetails(
+        formatPeriod(filters),
+        t("reports.export.withFilters")
+      )}
+      footer={footer}
+      onClose={onClose}
+    >
+      <SegmentedControl
+        accessibilityLabel={t("reports.export.format")}
+        options={EXPORT_FORMATS.map((value) => ({
+          value,
+          label: t(`reports.export.formats.${value}`),
+        }))}
+        value={format}
+        onChange={setFormat}
+      />
+      <View role="radiogroup" aria-label={t("reports.export.content")}>
+        {EXPORT_GROUPINGS.map((grouping) => (
+          <SelectionRow
+            key={grouping}
+            role="radio"
+            title={t(`reports.export.groupings.${grouping}.title`)}
+            subtitle={t(`reports.export.groupings.${grouping}.description`)}
+            isChecked={grouping === groupBy}
+            onPress={() => setGroupBy(grouping)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  )
+}

@@ -1,0 +1,21 @@
+import { formatCount } from "@matula/domain/format/counts"
+import { formatCurrency } from "@matula/domain/format/numbers"
+import type { Report } from "@matula/domain/reports/schemas"
+import { AmountRow } from "components/display/AmountRow"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { joinDetails } from "utils/joinDetails"
+
+export function TotalRow({ report }: { report: Report }): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <AmountRow
+      isTotal
+      label={joinDetails(
+        t("common.total"),
+        formatCount(report.orderCount, "order")
+      )}
+      value={formatCurrency(report.totalCents)}
+    />
+  )
+}
