@@ -5,10 +5,7 @@ import { frontSchema } from "../fronts/schemas"
 import { ORDER_STATUSES } from "../orders/enums"
 import { teamSchema } from "../teams/schemas"
 
-export const dashboardQuerySchema = z.object({
-  companyId: idFilterSchema,
-  frontId: idFilterSchema,
-})
+export const dashboardQuerySchema = z.object({ companyId: idFilterSchema })
 export type DashboardQuery = z.infer<typeof dashboardQuerySchema>
 
 const dashboardTotalsSchema = z.object({

@@ -16,7 +16,6 @@ import { listFrontTotals } from "./listFrontTotals"
 async function listActiveTeams(
   db: Database,
   memberships: SessionMembership[],
-  frontIds: string[] | undefined,
   now: Date
 ): Promise<(DashboardTeam & { frontId: string })[]> {
   const companyIds = memberships.map((membership) => membership.companyId)
@@ -30,7 +29,6 @@ async function listActiveTeams(
 
   const teams = await selectTeams(db, memberships)
     .select((eb) => eb("teams.id", "in", orderingTeamIds).as("hasOrder"))
-    .where(matchAny("teams.frontId", frontIds))
     .where("teams.active", "=", true)
     .orderBy("teams.searchKey")
     .execute()
@@ -52,8 +50,8 @@ export async function getDashboard(
     query.companyId
   )
   const [fronts, teams] = await Promise.all([
-    listFrontTotals(db, memberships, query.frontId, now),
-    listActiveTeams(db, memberships, query.frontId, now),
+    listFrontTotals(db, memberships, now),
+    listActiveTeams(db, memberships, now),
   ])
 
   return {

@@ -25,7 +25,6 @@ function getFrontValue(
 export async function listFrontTotals(
   db: Database,
   memberships: SessionMembership[],
-  frontIds: string[] | undefined,
   now: Date
 ): Promise<Omit<DashboardFront, "teams">[]> {
   const today = getToday(now)
@@ -33,7 +32,6 @@ export async function listFrontTotals(
     .selectFrom("orders")
     .select("orders.frontId")
     .where(matchOrdersInScope(memberships))
-    .where(matchAny("orders.frontId", frontIds))
     .groupBy("orders.frontId")
 
   const frontsQuery = db
@@ -42,7 +40,6 @@ export async function listFrontTotals(
     .selectAll("fronts")
     .select("companies.name as companyName")
     .where(matchFrontsInScope(memberships))
-    .where(matchAny("fronts.id", frontIds))
     .orderBy("fronts.searchKey")
     .orderBy("companies.name")
   const monthCostsQuery = ordersByFront
