@@ -11,7 +11,6 @@ export const settings = {
   },
   ice: {
     title: "Gelo",
-    summary: "{{perPerson}} por pessoa · garrafão de {{bottle}}",
     perPerson: "Gelo por pessoa",
     bottle: "Tamanho do garrafão",
     orderTypes: "Tipos de pedido com gelo",
@@ -23,7 +22,7 @@ export const settings = {
     meals: "Refeições",
     includeIce: "Incluir {{liters}} de gelo por pessoa",
     requestedTime: "Horário de retirada",
-    requestedTimeHint: "O supervisor pode mudar o horário em cada pedido.",
+    requestedTimeHint: "O supervisor pode mudá-lo em cada pedido.",
     summary: "{{items}} · retirada às {{time}}",
   },
   example: {

@@ -24,6 +24,7 @@ export function IceFormScreen(): ReactElement {
           <SettingsForm
             settings={settings}
             schema={iceFormSchema}
+            listExampleTypes={({ iceOrderTypes }) => iceOrderTypes.slice(0, 1)}
             values={{
               iceLitersPerPerson: formatNumber(settings.iceLitersPerPerson),
               bottleLiters: formatNumber(settings.bottleLiters),
@@ -32,6 +33,7 @@ export function IceFormScreen(): ReactElement {
           >
             <FormTextField
               name="iceLitersPerPerson"
+              nextFieldName="bottleLiters"
               label={t("settings.ice.perPerson")}
               component={LitersField}
             />

@@ -34,7 +34,7 @@ export function OrderTypeFormScreen({
             settings={settings}
             schema={orderTypeFormSchema}
             values={settings}
-            exampleType={orderType}
+            listExampleTypes={() => [orderType]}
           >
             <CheckboxListField
               name={`mealsByType.${orderType}`}

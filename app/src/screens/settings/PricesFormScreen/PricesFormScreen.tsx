@@ -1,7 +1,8 @@
 import { mealLabels } from "@matula/domain/format/labels"
 import { formatAmount } from "@matula/domain/format/numbers"
-import { MEALS } from "@matula/domain/orders/enums"
+import { MEALS, ORDER_TYPES, type OrderType } from "@matula/domain/orders/enums"
 import { pricesFormSchema } from "@matula/domain/settings/formSchemas"
+import type { Settings } from "@matula/domain/settings/schemas"
 import { Caption } from "components/display/Caption"
 import { QueryContent } from "components/feedback/QueryContent"
 import { FormTextField } from "components/forms/FormTextField"
@@ -17,6 +18,13 @@ import { SettingsForm } from "../components/SettingsForm"
 
 const BLANK_PRICES = { coffee: "", lunch: "", dinner: "" }
 
+function listFirstTypeOfEachMeal({ mealsByType }: Settings): OrderType[] {
+  const orderTypes = MEALS.flatMap(
+    (meal) => ORDER_TYPES.find((type) => mealsByType[type].includes(meal)) ?? []
+  )
+  return [...new Set(orderTypes)]
+}
+
 export function PricesFormScreen(): ReactElement {
   const { t } = useTranslation()
   const query = useGetSettingsQuery(useSelectedCompany().id)
@@ -27,6 +35,7 @@ export function PricesFormScreen(): ReactElement {
           <SettingsForm
             settings={settings}
             schema={pricesFormSchema}
+            listExampleTypes={listFirstTypeOfEachMeal}
             values={{
               pricesCents: settings.pricesCents
                 ? mapValues(settings.pricesCents, formatAmount)
@@ -34,14 +43,23 @@ export function PricesFormScreen(): ReactElement {
             }}
           >
             <Caption>{t("settings.prices.hint")}</Caption>
-            {MEALS.map((meal) => (
-              <FormTextField
-                key={meal}
-                name={`pricesCents.${meal}`}
-                label={mealLabels[meal]}
-                component={PriceField}
-              />
-            ))}
+            <FormTextField
+              name="pricesCents.coffee"
+              nextFieldName="pricesCents.lunch"
+              label={mealLabels.coffee}
+              component={PriceField}
+            />
+            <FormTextField
+              name="pricesCents.lunch"
+              nextFieldName="pricesCents.dinner"
+              label={mealLabels.lunch}
+              component={PriceField}
+            />
+            <FormTextField
+              name="pricesCents.dinner"
+              label={mealLabels.dinner}
+              component={PriceField}
+            />
           </SettingsForm>
         )}
       </QueryContent>

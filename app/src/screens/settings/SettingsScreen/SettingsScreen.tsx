@@ -8,7 +8,8 @@ import { useTranslation } from "react-i18next"
 import { useGetSettingsQuery } from "services/api/settings"
 
 import { OrderExample } from "../components/OrderExample"
-import { GeneralRows } from "./components/GeneralRows"
+import { CompanyLinks } from "./components/CompanyLinks"
+import { IceCard } from "./components/IceCard"
 import { OrderTypeRows } from "./components/OrderTypeRows"
 import { PricesCard } from "./components/PricesCard"
 
@@ -21,9 +22,10 @@ export function SettingsScreen(): ReactElement {
         {(settings) => (
           <ScrollBody onRefresh={query.refetch}>
             <PricesCard pricesCents={settings.pricesCents} />
-            <GeneralRows settings={settings} />
+            <IceCard settings={settings} />
+            <CompanyLinks />
             <OrderTypeRows settings={settings} />
-            <OrderExample settings={settings} />
+            <OrderExample settings={settings} orderType="field" />
             <Caption>{t("settings.onlyNewOrders")}</Caption>
           </ScrollBody>
         )}

@@ -1,7 +1,3 @@
 import { StyleSheet } from "react-native"
-import { spacing } from "styles/tokens"
 
-export const styles = StyleSheet.create({
-  price: { flexGrow: 1 },
-  prices: { columnGap: spacing.md },
-})
+export const styles = StyleSheet.create({ summaryValue: { flexGrow: 1 } })

@@ -19,16 +19,12 @@ import { layout } from "styles/layout"
 
 const PEOPLE_COUNT = 7
 
-type OrderExampleProps = {
-  settings: Settings
-  /** Defaults to a type with ice, which shows the most settings. */
-  orderType?: OrderType
-}
+type OrderExampleProps = { settings: Settings; orderType: OrderType }
 
 /** What an order of `orderType` would contain and cost under `settings`. */
 export function OrderExample({
   settings,
-  orderType = settings.iceOrderTypes[0] ?? "field",
+  orderType,
 }: OrderExampleProps): ReactElement {
   const { t } = useTranslation()
   const { mealsByType, pricesCents } = settings

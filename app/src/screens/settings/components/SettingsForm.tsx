@@ -19,7 +19,8 @@ type SettingsFormProps<Values extends FieldValues> = {
   /** The part of `settings` that the fields edit, as they show it. */
   values: Values
   schema: z.ZodType<Partial<Settings>, Values>
-  exampleType?: OrderType
+  /** Returns the order types whose examples show the edited fields. */
+  listExampleTypes: (settings: Settings) => OrderType[]
   children: ReactNode
 }
 
@@ -28,7 +29,7 @@ export function SettingsForm<Values extends FieldValues>({
   settings,
   values,
   schema,
-  exampleType,
+  listExampleTypes,
   children,
 }: SettingsFormProps<Values>): ReactElement {
   const { t } = useTranslation()
@@ -41,6 +42,7 @@ export function SettingsForm<Values extends FieldValues>({
     resetOptions: { keepDirtyValues: true },
   })
   const changes = schema.safeParse(useWatch({ control: form.control })).data
+  const editedSettings = changes && { ...settings, ...changes }
 
   return (
     <Form
@@ -52,11 +54,14 @@ export function SettingsForm<Values extends FieldValues>({
       }
     >
       {children}
-      {changes ? (
-        <OrderExample
-          settings={{ ...settings, ...changes }}
-          orderType={exampleType}
-        />
+      {editedSettings ? (
+        listExampleTypes(editedSettings).map((orderType) => (
+          <OrderExample
+            key={orderType}
+            settings={editedSettings}
+            orderType={orderType}
+          />
+        ))
       ) : (
         <Card>
           <Caption>{t("settings.example.incomplete")}</Caption>

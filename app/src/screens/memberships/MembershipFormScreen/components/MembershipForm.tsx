@@ -83,8 +83,7 @@ export function MembershipForm({
         autoCapitalize="words"
         autoComplete="off"
         autoFocus={!membership}
-        enterKeyHint={membership ? "done" : "next"}
-        onSubmitEditing={() => form.setFocus("email")}
+        nextFieldName={membership ? undefined : "email"}
       />
       {membership ? (
         <Field
