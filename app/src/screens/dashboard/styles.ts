@@ -7,6 +7,7 @@ export const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
   },
+  frontHeader: { paddingTop: spacing.lg },
   costCard: { gap: 0 },
   costShare: {
     minHeight: sizes.touchTarget,

@@ -48,6 +48,7 @@ export function CostShares({
         orderBy(shares, "monthCostCents", "desc").map((share) => (
           <Touchable
             key={share.id}
+            aria-label={`${share.name}: ${formatCurrency(share.monthCostCents)}`}
             onPress={() => onPressShare(share.id)}
             style={styles.costShare}
           >

@@ -40,6 +40,7 @@ export const FrontRow = memo(function FrontRow({
     >
       {overdueOrderCount > 0 && (
         <Tag
+          isSolid
           tone="error"
           icon={AlarmClock}
           label={t("dashboard.overdue.frontTag", { count: overdueOrderCount })}
@@ -47,6 +48,7 @@ export const FrontRow = memo(function FrontRow({
       )}
       {teamCount > 0 && (
         <Tag
+          isSolid
           tone="warning"
           icon={TriangleAlert}
           label={t("dashboard.missingOrders.frontTag", { count: teamCount })}

@@ -40,7 +40,7 @@ export function FrontContent({
     })
 
   const header = (
-    <View style={styles.header}>
+    <View style={[styles.header, styles.frontHeader]}>
       <MonthCostCard
         date={date}
         costCents={front.monthCostCents}
@@ -73,7 +73,7 @@ export function FrontContent({
     <List
       data={currentData?.pages.flatMap((page) => page.items)}
       keyExtractor={(order) => order.id}
-      renderItem={({ item }) => <OrderRow order={item} />}
+      renderItem={({ item }) => <OrderRow hidesFront order={item} />}
       onRefresh={() => Promise.all([onRefresh(), refetch()])}
       onEndReached={() => hasNextPage && fetchNextPage()}
       ListHeaderComponent={header}

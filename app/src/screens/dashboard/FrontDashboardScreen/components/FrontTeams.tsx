@@ -29,6 +29,7 @@ export function FrontTeams({
         <TeamRow key={team.id} team={team}>
           {team.isMissingOrder && (
             <Tag
+              isSolid
               tone="warning"
               icon={TriangleAlert}
               label={t("dashboard.missingOrders.teamTag")}
