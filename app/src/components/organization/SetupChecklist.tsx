@@ -16,7 +16,9 @@ import { SetupStepRow } from "./SetupStepRow"
 /** What a new company lacks before its first order. */
 export function SetupChecklist(): ReactElement | null {
   const { t } = useTranslation()
-  const { currentData: setup } = useGetSetupQuery(useSelectedCompany().id)
+  const { currentData: setup, isFetching } = useGetSetupQuery(
+    useSelectedCompany().id
+  )
   const [hasShownSteps, setHasShownSteps] = useState(false)
 
   if (!setup) {
@@ -47,9 +49,14 @@ export function SetupChecklist(): ReactElement | null {
         color="success"
         accessibilityLabel={progress}
       />
-      <View role="list">
-        {SETUP_STEPS.map((step) => (
-          <SetupStepRow key={step} step={step} setup={setup} />
+      <View>
+        {setup.missingSteps.map((step) => (
+          <SetupStepRow
+            key={step}
+            step={step}
+            setup={setup}
+            isUpdating={isFetching}
+          />
         ))}
       </View>
     </Card>

@@ -5,29 +5,25 @@ import {
 } from "@matula/domain/setup/schemas"
 import { useNavigation } from "@react-navigation/native"
 import { Button } from "components/controls/Button"
-import { TextButton } from "components/controls/TextButton"
 import { Touchable } from "components/controls/Touchable"
 import { Caption } from "components/display/Caption"
 import { Icon } from "components/display/Icon"
 import { Text } from "components/display/Text"
-import Check from "lucide-react-native/icons/check"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
-import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 import { layout } from "styles/layout"
-import {
-  radii,
-  sizes,
-  spacing,
-  type Tone,
-  toneBackgrounds,
-} from "styles/tokens"
+import { radii, sizes, spacing, toneBackgrounds } from "styles/tokens"
 
 import { useOpenSetupStep } from "./useOpenSetupStep"
 
-type StepState = "done" | "next" | "available" | "blocked"
+type SetupStepRowProps = {
+  step: SetupStep
+  setup: Setup
+  /** True during a refetch, which may find that the step was just done. */
+  isUpdating: boolean
+}
 
 const MARK_SIZE = 28
 
@@ -36,101 +32,75 @@ const prerequisites: Partial<Record<SetupStep, SetupStep>> = {
   employees: "team",
   supplier: "front",
   restaurantUser: "supplier",
+  supervisor: "team",
 }
 
-const markTones: Record<StepState, Tone> = {
-  done: "success",
-  next: "primary",
-  available: "neutral",
-  blocked: "neutral",
-}
-
-function getStepState(step: SetupStep, missingSteps: SetupStep[]): StepState {
-  if (!missingSteps.includes(step)) {
-    return "done"
-  }
-  if (step === missingSteps[0]) {
-    return "next"
-  }
-  return missingSteps.some((missingStep) => missingStep === prerequisites[step])
-    ? "blocked"
-    : "available"
-}
-
+/** A missing step. The first one also shows its explanation and its button. */
 export function SetupStepRow({
   step,
   setup,
-}: {
-  step: SetupStep
-  setup: Setup
-}): ReactElement {
+  isUpdating,
+}: SetupStepRowProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const openStep = useOpenSetupStep(setup)
-  const state = getStepState(step, setup.missingSteps)
-  const tone = markTones[state]
-  const title = t(`organization.setup.steps.${step}.title`)
+  const isNext = step === setup.missingSteps[0]
+  const isBlocked = setup.missingSteps.some(
+    (missingStep) => missingStep === prerequisites[step]
+  )
+  const tone = isNext ? "primary" : "neutral"
 
-  const content = (
+  const heading = (
     <>
       <View style={[styles.mark, { backgroundColor: toneBackgrounds[tone] }]}>
-        {state === "done" ? (
-          <Icon icon={Check} color={tone} size={16} />
-        ) : (
-          <Text variant="captionStrong" color={tone} allowFontScaling={false}>
-            {SETUP_STEPS.indexOf(step) + 1}
-          </Text>
-        )}
+        <Text variant="captionStrong" color={tone} allowFontScaling={false}>
+          {SETUP_STEPS.indexOf(step) + 1}
+        </Text>
       </View>
       <Text
-        variant={state === "next" ? "bodyBold" : "body"}
-        color={
-          state === "done" || state === "blocked" ? "textSecondary" : "text"
-        }
+        variant={isNext ? "bodyBold" : "body"}
+        color={isBlocked ? "textSecondary" : "text"}
         style={layout.fill}
       >
-        {title}
+        {t(`organization.setup.steps.${step}.title`)}
       </Text>
     </>
   )
 
-  return (
-    <View role="listitem">
-      {state === "available" ? (
-        <Touchable onPress={() => openStep(step)} style={styles.row}>
-          {content}
+  if (!isNext) {
+    return (
+      <Touchable
+        disabled={isBlocked}
+        onPress={() => openStep(step)}
+        style={styles.row}
+      >
+        {heading}
+        {!isBlocked && (
           <Icon icon={ChevronRight} color="textSecondary" size={20} />
-        </Touchable>
-      ) : (
-        <View
-          accessible
-          role="group"
-          aria-label={
-            state === "done"
-              ? t("organization.setup.stepDone", { title })
-              : title
-          }
-          style={styles.row}
-        >
-          {content}
-        </View>
-      )}
-      {state === "next" && (
-        <View style={styles.details}>
-          <Caption>{t(`organization.setup.steps.${step}.hint`)}</Caption>
+        )}
+      </Touchable>
+    )
+  }
+  return (
+    <View>
+      <View style={styles.row}>{heading}</View>
+      <View style={styles.details}>
+        <Caption style={styles.hint}>
+          {t(`organization.setup.steps.${step}.hint`)}
+        </Caption>
+        <Button
+          label={t(`organization.setup.steps.${step}.action`)}
+          isLoading={isUpdating}
+          onPress={() => openStep(step)}
+        />
+        {step === "employees" && (
           <Button
-            label={t(`organization.setup.steps.${step}.action`)}
-            onPress={() => openStep(step)}
+            variant="secondary"
+            label={t("organization.setup.importEmployees")}
+            onPress={() => navigation.navigate("EmployeeImport")}
           />
-          {step === "employees" && (
-            <TextButton
-              icon={FileSpreadsheet}
-              label={t("organization.setup.importEmployees")}
-              onPress={() => navigation.navigate("EmployeeImport")}
-            />
-          )}
-        </View>
-      )}
+        )}
+      </View>
     </View>
   )
 }
@@ -152,7 +122,7 @@ const styles = StyleSheet.create({
   details: {
     gap: spacing.sm,
     marginTop: -spacing.sm,
-    paddingLeft: MARK_SIZE + spacing.md,
     paddingBottom: spacing.sm,
   },
+  hint: { paddingLeft: MARK_SIZE + spacing.md, paddingBottom: spacing.xs },
 })

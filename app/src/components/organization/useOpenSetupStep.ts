@@ -23,7 +23,7 @@ export function useOpenSetupStep(setup: Setup): (step: SetupStep) => void {
       case "restaurantUser":
         return navigate("MembershipForm", { role: "restaurant", supplierId })
       case "supervisor":
-        return navigate("MembershipForm", { role: "supervisor" })
+        return navigate("MembershipForm", { role: "supervisor", teamId })
     }
   }
 }

@@ -33,6 +33,7 @@ export const memberships = {
     granted: "Acesso concedido",
     saved: "Acesso salvo",
     leavingAdmin: "Ao salvar, você deixa de administrar esta empresa.",
+    assignedTeam: "Este supervisor assume a equipe {{name}}.",
     unassignedTeams_one: "A equipe {{teamNames}} ficará sem supervisor.",
     unassignedTeams_other: "As equipes {{teamNames}} ficarão sem supervisor.",
   },

@@ -75,7 +75,7 @@ export const organization = {
     newSupervisor: "Novo supervisor",
     viewUsers: "Ver usuários",
     members: "Funcionários",
-    addMember: "Novo funcionário",
+    addMember: "Adicionar funcionário",
     noMembers: "Ninguém nesta equipe",
     noMembersMessage:
       "Cadastre alguém aqui, ou mova pessoas de outra equipe na aba Funcionários.",
@@ -151,10 +151,9 @@ export const organization = {
   setup: {
     title: "Prepare o primeiro pedido",
     progress: "{{doneCount}} de {{stepCount}} passos concluídos",
-    stepDone: "{{title}}: concluído",
-    importEmployees: "Ou importe uma planilha",
+    importEmployees: "Importar planilha",
     complete:
-      "Tudo pronto! O supervisor já pode entrar com o e-mail dele e fazer o primeiro pedido.",
+      "Tudo pronto! O supervisor já pode entrar e fazer o primeiro pedido.",
     steps: {
       prices: {
         title: "Preços das refeições",
@@ -174,7 +173,7 @@ export const organization = {
       employees: {
         title: "Funcionários",
         hint: "O supervisor marca, pelo nome, quem está presente.",
-        action: "Cadastrar funcionário",
+        action: "Adicionar funcionário",
       },
       supplier: {
         title: "Restaurante",

@@ -37,8 +37,8 @@ it("offers a later step only when its prerequisite is done", async () => {
 
   expect(
     await screen.findByRole("button", { name: /Primeira frente/ })
-  ).toBeOnTheScreen()
-  expect(screen.queryByRole("button", { name: /Primeira equipe/ })).toBeNull()
+  ).toBeEnabled()
+  expect(screen.getByRole("button", { name: /Primeira equipe/ })).toBeDisabled()
 })
 
 it("gives way to a confirmation when the last step is done", async () => {

@@ -1,4 +1,5 @@
 import { type Role, ROLES } from "@matula/domain/access/roles"
+import type { Team } from "@matula/domain/teams/schemas"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { QueryContent } from "components/feedback/QueryContent"
 import { StackScreen } from "components/layout/StackScreen"
@@ -12,20 +13,26 @@ import { MembershipForm } from "./components/MembershipForm"
 import { RemoveMembershipButton } from "./components/RemoveMembershipButton"
 import type { MembershipFormValues } from "./membershipFormSchema"
 
-/** `role` and `supplierId` preset a new membership. */
-type RouteParams = { membershipId?: string; role?: Role; supplierId?: string }
+/** All but `membershipId` preset a new membership. */
+type RouteParams = {
+  membershipId?: string
+  role?: Role
+  supplierId?: string
+  teamId?: string
+}
 
 /** The params may come from a typed URL, so an unknown value presets nothing. */
 function buildNewValues(
   { companyId, suppliers }: Organization,
-  params: RouteParams
+  params: RouteParams,
+  team: Team | undefined
 ): MembershipFormValues {
   return {
     companyId,
     name: "",
     email: "",
     role: ROLES.find((role) => role === params.role) ?? null,
-    frontIds: null,
+    frontIds: team ? [team.frontId] : null,
     supplierId:
       suppliers.find(({ id }) => id === params.supplierId)?.id ?? null,
   }
@@ -48,8 +55,15 @@ export function MembershipFormScreen({
 
   function renderForm(organization: Organization): ReactElement {
     if (!params.membershipId) {
-      const values = buildNewValues(organization, params)
-      return <MembershipForm organization={organization} values={values} />
+      const team = organization.teams.find(({ id }) => id === params.teamId)
+      const values = buildNewValues(organization, params, team)
+      return (
+        <MembershipForm
+          organization={organization}
+          values={values}
+          team={team}
+        />
+      )
     }
     const membership = organization.memberships.find(
       ({ id }) => id === params.membershipId

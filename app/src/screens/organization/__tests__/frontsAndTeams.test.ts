@@ -212,4 +212,23 @@ describe("teams", () => {
       )
     ).toBeOnTheScreen()
   })
+
+  it("assigns the team to a supervisor who is granted access from it", async () => {
+    const { api } = await renderOrganizationTab({
+      teams: [unsupervisedTeam],
+      memberships: [],
+    })
+    api.onPost("/memberships").reply(201, farmSupervisor)
+    api.onPatch(`/teams/${ids.team}`).reply(200, farmTeam)
+    await pressButton(/Sem supervisor/)
+    await pressButton("Novo supervisor")
+    await typeText("Nome", farmSupervisor.name)
+    await typeText("E-mail", farmSupervisor.email)
+
+    await pressButton("Conceder acesso")
+
+    expect(listRequestBodies(api, `/teams/${ids.team}`)).toEqual([
+      { supervisorUserId: farmSupervisor.userId },
+    ])
+  })
 })

@@ -5,6 +5,8 @@ import type {
   Membership,
   NewMembership,
 } from "@matula/domain/memberships/schemas"
+import { canSuperviseFront } from "@matula/domain/teams/canSuperviseFront"
+import type { Team } from "@matula/domain/teams/schemas"
 import { Text } from "components/display/Text"
 import { Notice } from "components/feedback/Notice"
 import { Field } from "components/forms/Field"
@@ -21,6 +23,7 @@ import {
   useUpdateMembershipMutation,
 } from "services/api/memberships"
 import type { Organization } from "services/api/organization"
+import { useUpdateTeamMutation } from "services/api/teams"
 
 import {
   membershipFormSchema,
@@ -34,6 +37,8 @@ type MembershipFormProps = {
   values: MembershipFormValues
   /** Omitted for a new membership. */
   membership?: Membership
+  /** The team that a new supervisor is assigned to. */
+  team?: Team
   /** Shown below the fields. */
   children?: ReactNode
 }
@@ -42,12 +47,14 @@ export function MembershipForm({
   organization,
   values,
   membership,
+  team,
   children,
 }: MembershipFormProps): ReactElement {
   const { t } = useTranslation()
   const isCurrentUser = useCurrentUser().id === membership?.userId
   const [createMembership] = useCreateMembershipMutation()
   const [updateMembership] = useUpdateMembershipMutation()
+  const [updateTeam] = useUpdateTeamMutation()
   const form = useForm({
     resolver: zodResolver(membershipFormSchema),
     values,
@@ -57,11 +64,25 @@ export function MembershipForm({
     control: form.control,
     name: ["role", "frontIds"],
   })
+  const canSuperviseTeam =
+    team &&
+    role &&
+    frontIds &&
+    canSuperviseFront({ role, frontIds }, team.frontId)
+
+  async function grantAccess(fields: NewMembership): Promise<Membership> {
+    const newMembership = await createMembership(fields).unwrap()
+    if (canSuperviseTeam) {
+      // The grant stands if this fails; the team then keeps its warning.
+      await updateTeam({ id: team.id, supervisorUserId: newMembership.userId })
+    }
+    return newMembership
+  }
 
   function saveMembership(fields: NewMembership): Promise<Membership> {
     return membership
       ? updateMembership({ id: membership.id, ...fields }).unwrap()
-      : createMembership(fields).unwrap()
+      : grantAccess(fields)
   }
 
   return (
@@ -128,6 +149,12 @@ export function MembershipForm({
           name="frontIds"
           companyId={organization.companyId}
           label={t("memberships.form.fronts")}
+        />
+      )}
+      {canSuperviseTeam && (
+        <Notice
+          tone="info"
+          message={t("memberships.form.assignedTeam", { name: team.name })}
         />
       )}
       {membership && role && frontIds && (

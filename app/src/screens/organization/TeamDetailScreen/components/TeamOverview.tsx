@@ -1,4 +1,3 @@
-import { formatNumber } from "@matula/domain/format/numbers"
 import type { Membership } from "@matula/domain/memberships/schemas"
 import type { Team } from "@matula/domain/teams/schemas"
 import { SectionTitle } from "components/display/SectionTitle"
@@ -6,7 +5,6 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useUpdateTeamMutation } from "services/api/teams"
-import { joinDetails } from "utils/joinDetails"
 
 import { InactiveNotice } from "../../components/InactiveNotice"
 import { styles } from "../styles"
@@ -37,12 +35,7 @@ export function TeamOverview({
       <SectionTitle title={t("organization.team.supervisor")} />
       <TeamSupervisor team={team} memberships={memberships} />
       <View style={styles.membersTitle}>
-        <SectionTitle
-          title={joinDetails(
-            t("organization.team.members"),
-            formatNumber(team.activeEmployeeCount)
-          )}
-        />
+        <SectionTitle title={t("organization.team.members")} />
       </View>
     </View>
   )

@@ -54,7 +54,10 @@ export function TeamSupervisor({
         {
           label: t("organization.team.newSupervisor"),
           onPress: () =>
-            navigation.navigate("MembershipForm", { role: "supervisor" }),
+            navigation.navigate("MembershipForm", {
+              role: "supervisor",
+              teamId: team.id,
+            }),
         },
         {
           label: t("organization.team.viewUsers"),
