@@ -9,6 +9,16 @@ export type Database = Kysely<Tables>
 const POOL_SIZE = 10
 const CONNECTION_TIMEOUT_MS = 5000
 
+const SESSION_SETTINGS = [
+  "datestyle=ISO",
+  // JIT compilation takes longer than any of this server's queries.
+  "jit=off",
+  // Starting parallel workers takes longer than a page of search results.
+  "parallel_setup_cost=5000",
+  // The default of 4 models a spinning disk, and avoids useful index scans.
+  "random_page_cost=1.1",
+]
+
 function createTypeParsers(): pg.CustomTypesConfig {
   const { INT8, NUMERIC, DATE, TIME } = pg.types.builtins
   const parsers = new pg.TypeOverrides()
@@ -33,8 +43,7 @@ export function createDatabase(databaseUrl: string): Database {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     types: createTypeParsers(),
-    // JIT compilation takes longer than any of this server's queries.
-    options: "-c jit=off -c datestyle=ISO",
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(" "),
   })
   pool.on("error", ignoreConnectionError)
   pool.on("connect", (client) => client.on("error", ignoreConnectionError))

@@ -10,6 +10,7 @@ import * as auditLog from "./migrations/006_audit_log"
 import * as importJobs from "./migrations/007_import_jobs"
 import * as immutableHistory from "./migrations/008_immutable_history"
 import * as orderReminders from "./migrations/009_order_reminders"
+import * as formerNames from "./migrations/010_former_names"
 
 const migrations: Record<string, Migration> = {
   "001_organization": organization,
@@ -21,6 +22,7 @@ const migrations: Record<string, Migration> = {
   "007_import_jobs": importJobs,
   "008_immutable_history": immutableHistory,
   "009_order_reminders": orderReminders,
+  "010_former_names": formerNames,
 }
 
 /** Kysely holds an advisory lock, so several processes can start together. */

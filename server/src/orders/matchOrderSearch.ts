@@ -1,5 +1,9 @@
 import type { SessionMembership } from "@matula/domain/auth/schemas"
-import { sql } from "kysely"
+import {
+  type OrderSearch,
+  parseOrderSearch,
+} from "@matula/domain/orders/parseOrderSearch"
+import { type RawBuilder, sql } from "kysely"
 
 import {
   type Condition,
@@ -9,17 +13,37 @@ import {
 import type { Database } from "../database/createDatabase"
 import { matchOrdersOfEmployees } from "./matchOrderFilters"
 
-// "nº 1042", "n. 1042", "pedido 1042" or "#1042".
-const LABELED_NUMBER_PATTERN =
-  /^(?:pedido|pedido n[º°o.]*|n[º°o.]*|#) ?(\d{1,9})$/i
-const NUMBER_PATTERN = /^\d{1,9}$/
+/** Planning a longer list of ids takes more time than it saves. */
+const MAX_LISTED_EMPLOYEES = 500
+
+/** A whole registration is compared without dots and leading zeros. */
+function matchNames(
+  table: "employees" | "formerNames",
+  companyIds: string[],
+  { registration, text }: OrderSearch
+): Condition {
+  const nameCondition = registration
+    ? sql`ltrim(replace(lower(registration), '.', ''), '0')
+        = ltrim(replace(${registration}, '.', ''), '0')`
+    : matchSearchText(`${table}.searchKey`, text)
+  return sql`${matchAny(`${table}.companyId`, companyIds)} AND ${nameCondition}`
+}
+
+function selectEmployeeIds(
+  companyIds: string[],
+  search: OrderSearch
+): RawBuilder<{ id: string }> {
+  return sql`
+    SELECT id FROM employees WHERE ${matchNames("employees", companyIds, search)}
+    UNION ALL
+    SELECT employee_id FROM former_names WHERE ${matchNames("formerNames", companyIds, search)}
+  `
+}
 
 /**
- * Matches orders by number, or by an employee's name or registration. A bare
- * number is an order number or a whole registration, ignoring leading zeros.
- *
- * Employees are looked up first: with their ids known, PostgreSQL picks the
- * right index for both a rare name and a common one.
+ * Matches orders by number, or by an employee's current or former name or
+ * registration. Employees are looked up first: with their ids known,
+ * PostgreSQL picks the right index for both a rare name and a common one.
  */
 export async function matchOrderSearch(
   db: Database,
@@ -29,32 +53,26 @@ export async function matchOrderSearch(
   if (!searchText) {
     return sql`TRUE`
   }
-  const labeledNumber = searchText.match(LABELED_NUMBER_PATTERN)?.[1]
-  if (labeledNumber) {
-    return sql`orders.order_number = ${Number(labeledNumber)}`
-  }
-
-  const isNumber = NUMBER_PATTERN.test(searchText)
+  const search = parseOrderSearch(searchText)
   const companyIds = memberships.map((membership) => membership.companyId)
-  const employees = await db
-    .selectFrom("employees")
-    .select("id")
-    .where(matchAny("employees.companyId", companyIds))
-    .where(
-      isNumber
-        ? sql<boolean>`ltrim(registration, '0') = ltrim(${searchText}, '0')`
-        : matchSearchText("employees.searchKey", searchText)
-    )
-    .execute()
+  const employeeQuery = selectEmployeeIds(companyIds, search)
+  const { rows: employees } = await sql<{ id: string }>`
+    ${employeeQuery} LIMIT ${MAX_LISTED_EMPLOYEES + 1}
+  `.execute(db)
   const employeeIds = employees.map((employee) => employee.id)
-  if (!isNumber || searchText.startsWith("0")) {
-    return matchOrdersOfEmployees(employeeIds)
-  }
 
-  return sql`orders.id IN (
-    SELECT order_id FROM order_people WHERE employee_id = ANY(${employeeIds})
-    UNION ALL
-    SELECT id FROM orders
-    WHERE company_id = ANY(${companyIds}) AND order_number = ${Number(searchText)}
-  )`
+  if (search.orderNumber !== undefined) {
+    return sql`orders.id IN (
+      SELECT order_id FROM order_people WHERE employee_id = ANY(${employeeIds})
+      UNION ALL
+      SELECT id FROM orders
+      WHERE company_id = ANY(${companyIds}) AND order_number = ${search.orderNumber}
+    )`
+  }
+  if (employeeIds.length > MAX_LISTED_EMPLOYEES) {
+    return sql`orders.id IN (
+      SELECT order_id FROM order_people WHERE employee_id IN (${employeeQuery})
+    )`
+  }
+  return matchOrdersOfEmployees(employeeIds)
 }

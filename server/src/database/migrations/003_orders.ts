@@ -49,6 +49,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       )
     );
     CREATE INDEX ON orders (company_id, service_date, order_number);
+    CREATE INDEX ON orders (front_id, service_date, order_number);
+    CREATE INDEX ON orders (supplier_id, service_date, order_number);
     CREATE INDEX ON orders (team_id, type, service_date, order_number);
     CREATE INDEX orders_unfinished ON orders (company_id, service_date, order_number)
       WHERE status IN ('pending', 'preparing', 'ready');
@@ -73,7 +75,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     CREATE UNIQUE INDEX order_people_reservation_unique
       ON order_people (service_date, employee_id, order_type) WHERE NOT is_released;
-    CREATE INDEX ON order_people (employee_id, service_date);
+    CREATE INDEX ON order_people (employee_id, service_date) INCLUDE (order_id);
 
     CREATE TABLE status_events (
       id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
