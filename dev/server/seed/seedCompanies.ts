@@ -118,7 +118,7 @@ async function seedTeam(
   })
   const people = Array.from({ length: plan.employeeCount }, (_, index) => ({
     fullName: buildFullName(employeeCount + index),
-    registration: String(283 + 3 * (employeeCount + index)).padStart(5, "0"),
+    registration: String(1283 + 3 * (employeeCount + index)).padStart(5, "0"),
   }))
   employeeCount += people.length
   const employees = await insertEmployees(db, team, people)
