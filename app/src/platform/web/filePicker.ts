@@ -1,21 +1,9 @@
 import type { FilePicker } from "../FilePicker"
+import { openFileInput } from "./openFileInput"
 
 export const filePicker: FilePicker = {
   async pickSpreadsheet() {
-    const input = document.createElement("input")
-    input.type = "file"
-    input.accept = ".xlsx,.xls,.ods"
-    input.hidden = true
-    // Safari sends no event to an input that is outside the document.
-    document.body.append(input)
-    await new Promise((resolve) => {
-      input.addEventListener("change", resolve)
-      input.addEventListener("cancel", resolve)
-      input.click()
-    })
-    input.remove()
-
-    const file = input.files?.[0]
+    const [file] = await openFileInput({ accept: ".xlsx,.xls,.ods" })
     if (!file) {
       return null
     }
