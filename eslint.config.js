@@ -27,6 +27,70 @@ function restrictImports(files, forbiddenPackages) {
   }
 }
 
+// The host globals that React Native and Hermes provide.
+const reactNativeGlobals = [
+  "AbortController",
+  "Blob",
+  "FormData",
+  "TextEncoder",
+  "WebSocket",
+  "atob",
+  "btoa",
+  "cancelAnimationFrame",
+  "clearInterval",
+  "clearTimeout",
+  "console",
+  "fetch",
+  "queueMicrotask",
+  "requestAnimationFrame",
+  "setInterval",
+  "setTimeout",
+]
+const missingGlobals = [
+  ...Object.keys({ ...globals.browser, ...globals.node }),
+  "Atomics",
+  "FinalizationRegistry",
+  "SharedArrayBuffer",
+].filter((name) => !reactNativeGlobals.includes(name))
+
+// The TypeScript target already excludes built-ins later than ES2023.
+const missingProperties = [
+  { property: "toSorted" },
+  { property: "throwIfAborted" },
+  { property: "formatRange" },
+  {
+    object: "Intl",
+    allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"],
+  },
+]
+
+const hermesMessage = "Hermes lacks it. Put browser code in platform/web."
+
+/** Jest and the browser have these built-ins, so only lint can catch their use. */
+const restrictToHermes = {
+  files: ["app/src/**", "domain/src/**", "dev/app/**"],
+  ignores: [...testFiles, "app/src/platform/web/**"],
+  rules: {
+    "no-restricted-globals": [
+      "error",
+      {
+        globals: missingGlobals.map((name) => ({
+          name,
+          message: hermesMessage,
+        })),
+        checkGlobalObject: true,
+      },
+    ],
+    "no-restricted-properties": [
+      "error",
+      ...missingProperties.map((entry) => ({
+        ...entry,
+        message: hermesMessage,
+      })),
+    ],
+  },
+}
+
 export default defineConfig(
   globalIgnores(["**/dist/", "app/android/", "**/test-results/"]),
   javascript.configs.recommended,
@@ -75,6 +139,7 @@ export default defineConfig(
     files: ["app/src/**", "dev/app/**"],
     extends: [reactHooks.configs.flat.recommended],
   },
+  restrictToHermes,
   restrictImports(["domain/src/**"], ["@matula/*", "node:*"]),
   restrictImports(["server/src/**"], ["@matula/app"]),
   restrictImports(
