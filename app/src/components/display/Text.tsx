@@ -10,6 +10,7 @@ type TextProps = NativeTextProps & {
   variant?: TextVariant
   color?: ColorName
   align?: "center" | "right"
+  "aria-live"?: "polite" | "assertive"
 }
 
 export function Text({
@@ -17,10 +18,13 @@ export function Text({
   color = "text",
   align,
   style,
+  "aria-live": liveRegion,
   ...textProps
 }: TextProps): ReactElement {
   return (
     <NativeText
+      // On Android, Text ignores `aria-live`.
+      accessibilityLiveRegion={liveRegion}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         typography[variant],
