@@ -5,32 +5,44 @@ import { RuntimeContext } from "hooks/useRuntime"
 import { Navigation } from "navigation/Navigation"
 import { type ReactElement, useEffect, useState } from "react"
 import { ErrorBoundary } from "react-error-boundary"
-import { StatusBar } from "react-native"
+import { StatusBar, StyleSheet } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { SafeAreaProvider } from "react-native-safe-area-context"
 import { Provider } from "react-redux"
 import { RecoveryScreen } from "screens/account/RecoveryScreen/RecoveryScreen"
+import { colors } from "styles/tokens"
 
-export function App({ runtime }: { runtime: Runtime }): ReactElement {
+export function App({ runtime }: { runtime: Runtime }): ReactElement | null {
   const [isReady, setIsReady] = useState(false)
 
   useEffect(() => {
     void runtime.ready.finally(() => setIsReady(true))
   }, [runtime])
 
+  // Android shows its splash until the root view covers it.
+  if (!isReady) {
+    return null
+  }
   return (
     <RuntimeContext value={runtime}>
       <Provider store={runtime.store}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider>
-            <StatusBar barStyle="dark-content" />
-            <ErrorBoundary FallbackComponent={RecoveryScreen}>
-              <KeyboardAvoider>{isReady && <Navigation />}</KeyboardAvoider>
-            </ErrorBoundary>
-            <ToastHost />
-          </SafeAreaProvider>
+        <GestureHandlerRootView style={styles.root}>
+          <StatusBar barStyle="dark-content" />
+          {/* In this order, the bottom inset is zero above the keyboard. */}
+          <KeyboardAvoider>
+            <SafeAreaProvider>
+              <ErrorBoundary FallbackComponent={RecoveryScreen}>
+                <Navigation />
+              </ErrorBoundary>
+              <ToastHost />
+            </SafeAreaProvider>
+          </KeyboardAvoider>
         </GestureHandlerRootView>
       </Provider>
     </RuntimeContext>
   )
 }
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.background },
+})
