@@ -24,6 +24,8 @@ export const account = {
     resend: "Reenviar código",
     resendIn: "Reenviar código em {{count}} s",
     resent: "Novo código enviado",
+    storageFailed:
+      "Não foi possível salvar o acesso neste aparelho. Peça um novo código.",
   },
   companyPicker: {
     title: "Escolha a empresa",

@@ -11,8 +11,14 @@ const service = "br.com.matula.session"
 
 export const tokenStorage: TokenStorage = {
   async loadToken() {
-    const credentials = await getGenericPassword({ service })
-    return credentials ? credentials.password : null
+    try {
+      const credentials = await getGenericPassword({ service })
+      return credentials ? credentials.password : null
+    } catch (error) {
+      // A system update can invalidate the Keystore key; the user signs in again.
+      console.warn("Cannot decrypt the session token", error)
+      return null
+    }
   },
   async saveToken(token) {
     // No user authentication: the event feed reads the token with the screen off.

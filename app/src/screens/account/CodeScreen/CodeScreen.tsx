@@ -2,6 +2,7 @@ import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from "@matula/domain/auth/schemas"
 import { StackActions, useNavigation } from "@react-navigation/native"
 import { Button } from "components/controls/Button"
 import { Text } from "components/display/Text"
+import { showErrorToast } from "components/feedback/toasts"
 import { TextField } from "components/forms/TextField"
 import { Footer } from "components/layout/Footer"
 import { ScrollBody } from "components/layout/ScrollBody"
@@ -27,7 +28,9 @@ export function CodeScreen(): ReactElement {
   async function submitCode(submittedCode: string): Promise<void> {
     const { data: session } = await verifyCode({ email, code: submittedCode })
     if (session) {
-      await dispatch(signIn(session))
+      await dispatch(signIn(session)).catch(() =>
+        showErrorToast(t("account.code.storageFailed"))
+      )
     }
   }
 
