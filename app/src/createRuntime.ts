@@ -1,15 +1,18 @@
 import "locales/i18n"
 
+import { openOrder } from "navigation/openOrder"
 import type { PlatformServices } from "platform/PlatformServices"
 import type { ReactNode } from "react"
 import { createEventFeedGateway } from "services/events/createEventFeedGateway"
 import type { PushGateway } from "services/events/PushGateway"
 import { startLiveUpdates } from "services/events/startLiveUpdates"
 import { HttpClient } from "services/http/HttpClient"
+import { startForegroundServicePolicy } from "services/notifications/startForegroundServicePolicy"
 import { startOrderNotifications } from "services/notifications/startOrderNotifications"
 import { startPickerRecovery } from "services/ratings/pickerRecovery"
 import { startPhotoCleanup } from "services/ratings/startPhotoCleanup"
 import { startRefreshPolicy } from "services/startRefreshPolicy"
+import { bindCacheToUser } from "store/bindCacheToUser"
 import { type AppStore, createStore } from "store/createStore"
 import { restoreSession } from "store/session/thunks"
 
@@ -36,6 +39,7 @@ export type Runtime = Omit<RuntimeOptions, "pushGateway"> & {
  */
 export function createRuntime(options: RuntimeOptions): Runtime {
   const { apiUrl, platformServices } = options
+  const { network, notifications, foregroundService } = platformServices
   const httpClient = new HttpClient(apiUrl)
   const pushGateway =
     options.pushGateway ??
@@ -45,12 +49,22 @@ export function createRuntime(options: RuntimeOptions): Runtime {
   async function startServices(): Promise<void> {
     await rehydration
     await store.dispatch(restoreSession())
-    startRefreshPolicy(store, platformServices.network)
-    startOrderNotifications(store, pushGateway, platformServices.notifications)
+    bindCacheToUser(store)
+    startRefreshPolicy(store, network)
+    startOrderNotifications(store, pushGateway, notifications)
     startLiveUpdates(store, pushGateway)
     startPhotoCleanup(store, platformServices.photos)
     startPickerRecovery(platformServices.keyValueStorage)
+    if (foregroundService) {
+      startForegroundServicePolicy(store, foregroundService)
+    }
   }
 
-  return { ...options, store, httpClient, ready: startServices() }
+  const ready = startServices()
+  // Set synchronously: Android drops a background event that has no handler.
+  notifications.setPressHandler((target) => {
+    void ready.then(() => store.dispatch(openOrder(target)))
+  })
+
+  return { ...options, store, httpClient, ready }
 }

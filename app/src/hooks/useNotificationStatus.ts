@@ -1,8 +1,7 @@
 import type { NotificationStatus } from "platform/Notifications"
-import { useCallback, useEffect, useState } from "react"
-import { AppState } from "react-native"
 
 import { useRuntime } from "./useRuntime"
+import { useSystemSetting } from "./useSystemSetting"
 
 type NotificationControls = {
   /** Undefined until the platform has answered. */
@@ -12,23 +11,12 @@ type NotificationControls = {
 
 export function useNotificationStatus(): NotificationControls {
   const { notifications } = useRuntime().platformServices
-  const [status, setStatus] = useState<NotificationStatus>()
-
-  const refreshStatus = useCallback(() => {
-    void notifications.getStatus().then(setStatus)
-  }, [notifications])
-
-  // The user may return from the system settings with another choice.
-  useEffect(() => {
-    refreshStatus()
-    const subscription = AppState.addEventListener("change", refreshStatus)
-    return () => subscription.remove()
-  }, [refreshStatus])
+  const { value, refreshValue } = useSystemSetting(notifications.getStatus)
 
   async function requestPermission(): Promise<void> {
     await notifications.requestPermission()
-    refreshStatus()
+    refreshValue()
   }
 
-  return { status, requestPermission }
+  return { status: value, requestPermission }
 }

@@ -1,11 +1,12 @@
 import { createStaticNavigation, DefaultTheme } from "@react-navigation/native"
 import { t } from "i18next"
-import type { ReactElement } from "react"
+import { type ReactElement, useState } from "react"
 import { colors } from "styles/tokens"
 import { joinDetails } from "utils/joinDetails"
 
 import { navigationRef } from "./navigationRef"
 import { RootStack } from "./RootStack"
+import { useRequestedOrder } from "./useRequestedOrder"
 
 const StaticNavigation = createStaticNavigation(RootStack)
 
@@ -26,11 +27,15 @@ const linking = {
 }
 
 export function Navigation(): ReactElement {
+  const [isReady, setIsReady] = useState(false)
+  useRequestedOrder(isReady)
+
   return (
     <StaticNavigation
       ref={navigationRef}
       theme={theme}
       linking={linking}
+      onReady={() => setIsReady(true)}
       documentTitle={{
         formatter: (options?: { title?: string }) =>
           joinDetails(options?.title, t("common.appName")),

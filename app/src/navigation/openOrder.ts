@@ -1,8 +1,8 @@
 import type { NotificationTarget } from "platform/Notifications"
 import type { AppThunk } from "store/createStore"
+import { setRequestedOrder } from "store/device/slice"
 import { selectCompanyOption, selectMemberships } from "store/session/slice"
 
-import { navigationRef } from "./navigationRef"
 import { switchCompany } from "./switchCompany"
 
 /** Opens a notification's order, switching to its company if necessary. */
@@ -22,6 +22,6 @@ export function openOrder({
     if (!selectCompanyOption(state)?.companyIds.includes(companyId)) {
       dispatch(switchCompany(companyId))
     }
-    navigationRef.navigate("OrderDetail", { orderId })
+    dispatch(setRequestedOrder(orderId))
   }
 }

@@ -4,13 +4,19 @@ import { chooseCompany } from "store/session/slice"
 
 import { navigationRef } from "./navigationRef"
 
+function hasPushedScreens(): boolean {
+  return Boolean(navigationRef.current?.getRootState()?.index)
+}
+
 /** Closes the previous company's screens, then selects `optionId`. */
 export function switchCompany(optionId: string): AppThunk<void> {
   return (dispatch) => {
-    const pushedScreenCount = navigationRef.current?.getRootState()?.index ?? 0
-    if (pushedScreenCount > 0) {
+    if (hasPushedScreens()) {
       navigationRef.dispatch(StackActions.popToTop())
     }
-    dispatch(chooseCompany(optionId))
+    // An edited form refuses to close, and a switch would discard its edits.
+    if (!hasPushedScreens()) {
+      dispatch(chooseCompany(optionId))
+    }
   }
 }

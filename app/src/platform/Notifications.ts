@@ -22,5 +22,8 @@ export type Notifications = {
   /** Null where the app cannot open the system's settings. */
   openSettings: (() => Promise<void>) | null
   showNotification: (notification: LocalNotification) => Promise<void>
+  dismissNotification: (id: string) => Promise<void>
+  dismissAllNotifications: () => Promise<void>
+  /** Android may report the press that started the app twice. */
   setPressHandler: (handler: (target: NotificationTarget) => void) => void
 }

@@ -1,4 +1,5 @@
 import type { FilePicker } from "./FilePicker"
+import type { ForegroundService } from "./ForegroundService"
 import type { KeyValueStorage } from "./KeyValueStorage"
 import type { NetworkMonitor } from "./NetworkMonitor"
 import type { Notifications } from "./Notifications"
@@ -12,6 +13,8 @@ export type PlatformServices = {
   keyValueStorage: KeyValueStorage
   network: NetworkMonitor
   notifications: Notifications
+  /** Null in a browser. */
+  foregroundService: ForegroundService | null
   filePicker: FilePicker
   photos: Photos
   sharing: Sharing

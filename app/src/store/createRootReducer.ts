@@ -54,7 +54,11 @@ export function createRootReducer(
   return combineReducers({
     api: persistSlice(reducers.api, offlineCacheConfig),
     connection: reducers.connection,
-    device: persistSlice(reducers.device, { key: "device", version: 1 }),
+    device: persistSlice(reducers.device, {
+      key: "device",
+      version: 1,
+      blacklist: ["requestedOrderId"],
+    }),
     drafts: persistSlice(reducers.drafts, { key: "drafts", version: 1 }),
     photoUploads: reducers.photoUploads,
     ratingDrafts: persistSlice(reducers.ratingDrafts, {

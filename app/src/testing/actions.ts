@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native"
-import { DeviceEventEmitter, Modal } from "react-native"
+import type { NotificationTarget } from "platform/Notifications"
+import { AppState, DeviceEventEmitter, Modal } from "react-native"
 
+import type { FakeServices } from "./createFakeServices"
 import { advanceTime } from "./renderApp"
 
 export async function pressControl(role: string, name: string | RegExp) {
@@ -17,9 +19,28 @@ export async function typeText(label: string | RegExp, text: string) {
   await advanceTime(100)
 }
 
+export async function pressNotification(
+  { notifications }: FakeServices,
+  target: NotificationTarget
+) {
+  const [handlePress] = notifications.setPressHandler.mock.lastCall
+  await act(async () => handlePress(target))
+  await advanceTime(100)
+}
+
+export async function returnToForeground() {
+  const subscriptions = [...jest.mocked(AppState.addEventListener).mock.calls]
+  await act(async () =>
+    subscriptions.forEach(([, listener]) => listener("active"))
+  )
+  await advanceTime(100)
+}
+
 /** Android sends the back button to the top modal, or else to the activity. */
 export async function pressHardwareBack() {
-  const modal = screen.UNSAFE_queryAllByType(Modal).at(-1)
+  const modal = screen
+    .UNSAFE_queryAllByType(Modal)
+    .findLast(({ props }) => props.visible)
   if (modal) {
     fireEvent(modal, "requestClose")
   } else {

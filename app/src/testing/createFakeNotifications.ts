@@ -9,6 +9,8 @@ export function createFakeNotifications() {
     requestPermission: jest.fn(),
     openSettings: jest.fn(),
     showNotification: jest.fn<Promise<void>, [LocalNotification]>(),
+    dismissNotification: jest.fn(),
+    dismissAllNotifications: jest.fn(),
     setPressHandler: jest.fn(),
   }
 }

@@ -3,6 +3,7 @@ import type { PlatformServices } from "platform/PlatformServices"
 import type { Sharing } from "platform/Sharing"
 
 import { createFakeFilePicker } from "./createFakeFilePicker"
+import { createFakeForegroundService } from "./createFakeForegroundService"
 import { createFakeNotifications } from "./createFakeNotifications"
 import { createFakePhotos } from "./createFakePhotos"
 
@@ -48,6 +49,7 @@ export function createFakeServices() {
     },
     network,
     notifications: createFakeNotifications(),
+    foregroundService: createFakeForegroundService(),
     filePicker: createFakeFilePicker(),
     photos: createFakePhotos(),
     sharing: {

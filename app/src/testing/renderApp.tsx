@@ -1,44 +1,17 @@
-import type { Role } from "@matula/domain/access/roles"
-import type { SessionMembership } from "@matula/domain/auth/schemas"
 import { act, render } from "@testing-library/react-native"
 import { App } from "App"
-import { createRuntime } from "createRuntime"
 import type { PushMessage } from "services/events/PushGateway"
-import { signIn } from "store/session/thunks"
 
 import { FakePushGateway } from "../../../dev/app/FakePushGateway"
-import { createFakeApi } from "./createFakeApi"
-import { createFakeServices, type FakeServices } from "./createFakeServices"
-import { buildMembership, buildSession } from "./records"
-
-type RenderOptions = {
-  /** Signs in with one membership. Omit both to use the device's session. */
-  role?: Role
-  memberships?: SessionMembership[]
-  api?: ReturnType<typeof createFakeApi>
-  services?: FakeServices
-}
+import { type StartOptions, startRuntime } from "./startRuntime"
 
 /** Starts the whole app: its real store, navigation and screens. */
-export async function renderApp({
-  role,
-  memberships = role && [buildMembership(role)],
-  api = createFakeApi(),
-  services = createFakeServices(),
-}: RenderOptions = {}) {
+export async function renderApp(options: StartOptions = {}) {
   const pushGateway = new FakePushGateway()
-  const runtime = createRuntime({
-    apiUrl: "https://matula.example/api",
-    platformServices: services,
-    pushGateway,
-  })
-  await jest.advanceTimersByTimeAsync(0)
-  await runtime.ready
-  if (memberships) {
-    const session = buildSession(memberships)
-    api.onGet("/auth/session").reply(200, session)
-    await runtime.store.dispatch(signIn({ ...session, token: "session-token" }))
-  }
+  const { runtime, store, api, services } = await startRuntime(
+    options,
+    pushGateway
+  )
 
   const { unmount } = render(<App runtime={runtime} />)
   await advanceTime(100)
@@ -55,14 +28,7 @@ export async function renderApp({
     jest.clearAllTimers()
   }
 
-  return {
-    api,
-    services,
-    pushGateway,
-    store: runtime.store,
-    emitMessages,
-    closeApp,
-  }
+  return { api, services, pushGateway, store, emitMessages, closeApp }
 }
 
 /** Advances Jest's fake clock, and renders what that causes. */

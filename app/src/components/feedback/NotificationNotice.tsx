@@ -5,12 +5,13 @@ import BellOff from "lucide-react-native/icons/bell-off"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
+import { ForegroundServiceNotice } from "./ForegroundServiceNotice"
 import { Notice } from "./Notice"
 
 /** Says why notifications will not arrive, and leads to the fix. */
 export function NotificationNotice(): ReactElement | null {
   const { t } = useTranslation()
-  const { openSettings } = useRuntime().platformServices.notifications
+  const { notifications, foregroundService } = useRuntime().platformServices
   const { status, requestPermission } = useNotificationStatus()
 
   switch (status) {
@@ -28,7 +29,7 @@ export function NotificationNotice(): ReactElement | null {
         <Notice
           icon={BellOff}
           message={t("notifications.notices.denied")}
-          onPress={openSettings ?? undefined}
+          onPress={notifications.openSettings ?? undefined}
         />
       )
     case "unsupported":
@@ -38,6 +39,12 @@ export function NotificationNotice(): ReactElement | null {
           icon={Bell}
           message={t("notifications.notices.unsupported")}
         />
+      )
+    case "granted":
+      return (
+        foregroundService && (
+          <ForegroundServiceNotice service={foregroundService} />
+        )
       )
     default:
       return null

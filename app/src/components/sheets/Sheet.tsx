@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet"
+import { useIsFocused } from "@react-navigation/native"
 import { Caption } from "components/display/Caption"
 import { Text } from "components/display/Text"
 import { KeyboardAvoider } from "components/layout/KeyboardAvoider"
@@ -51,6 +52,8 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation()
+  // A notification can push a screen over the one that has the sheet.
+  const isScreenFocused = useIsFocused()
   const insets = useSafeAreaInsets()
   const windowHeight = useWindowDimensions().height
   const [availableHeight, setAvailableHeight] = useState(windowHeight)
@@ -64,6 +67,7 @@ export function Sheet({
 
   return (
     <Modal
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

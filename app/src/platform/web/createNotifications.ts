@@ -5,6 +5,7 @@ export function createNotifications(): Notifications {
   // Chrome on Android defines Notification, but its constructor throws.
   const isSupported =
     "Notification" in window && !navigator.userAgent.includes("Android")
+  const shownNotifications = new Map<string, Notification>()
   let pressHandler: ((target: NotificationTarget) => void) | undefined
 
   return {
@@ -27,11 +28,21 @@ export function createNotifications(): Notifications {
         return
       }
       const notification = new Notification(title, { body, tag: id })
+      shownNotifications.set(id, notification)
+      notification.addEventListener("close", () =>
+        shownNotifications.delete(id)
+      )
       notification.addEventListener("click", () => {
         window.focus()
         notification.close()
         pressHandler?.(target)
       })
+    },
+    async dismissNotification(id) {
+      shownNotifications.get(id)?.close()
+    },
+    async dismissAllNotifications() {
+      shownNotifications.forEach((notification) => notification.close())
     },
     setPressHandler(handler) {
       pressHandler = handler

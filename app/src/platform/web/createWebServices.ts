@@ -17,6 +17,7 @@ export function createWebServices(apiUrl: string): PlatformServices {
     keyValueStorage,
     network,
     notifications: createNotifications(),
+    foregroundService: null,
     filePicker,
     photos: createPhotos(),
     sharing,

@@ -40,6 +40,21 @@ function getNotificationKind(
   return isOwnOrder && event.status === "ready" ? "ready" : null
 }
 
+function buildNotificationId(kind: NotificationKind, orderId: string): string {
+  return `${kind}:${orderId}`
+}
+
+/** The notification that asked for the action which `event` reports. */
+export function getObsoleteNotificationId({
+  status,
+  orderId,
+}: NotifiableEvent): string | null {
+  if (status === "preparing" || status === "cancelled") {
+    return buildNotificationId("newOrder", orderId)
+  }
+  return status === "picked_up" ? buildNotificationId("ready", orderId) : null
+}
+
 /** Returns null when the event does not concern this user. No employee names. */
 export function buildNotification(
   event: NotifiableEvent,
@@ -56,7 +71,7 @@ export function buildNotification(
     return null
   }
   return {
-    id: `${kind}:${orderId}`,
+    id: buildNotificationId(kind, orderId),
     channel: kind === "newOrder" ? "newOrders" : "updates",
     title: t(`notifications.titles.${kind}`, { orderNumber }),
     body: `${membership.companyName} · ${formatDate(event.serviceDate)}`,

@@ -2,12 +2,22 @@ import { getToday } from "@matula/domain/time/localTime"
 import { showEventToast } from "components/feedback/toasts"
 import { openOrder } from "navigation/openOrder"
 import type { Notifications } from "platform/Notifications"
-import { ordersApi } from "services/api/orders"
-import type { PushGateway } from "services/events/PushGateway"
+import type { PushGateway, PushMessage } from "services/events/PushGateway"
 import type { AppStore } from "store/createStore"
 import { markNotificationShown } from "store/device/slice"
+import { observeStore } from "store/observeStore"
+import {
+  selectCompanyOption,
+  selectMemberships,
+  selectUser,
+} from "store/session/slice"
 
-import { buildNotification, type NotifiableEvent } from "./buildNotification"
+import {
+  buildNotification,
+  getObsoleteNotificationId,
+  type NotifiableEvent,
+} from "./buildNotification"
+import { loadOpenOrders } from "./loadOpenOrders"
 
 /** Shows each event that concerns the user once, as a notification and a banner. */
 export function startOrderNotifications(
@@ -15,53 +25,65 @@ export function startOrderNotifications(
   gateway: PushGateway,
   notifications: Notifications
 ): void {
+  let isCatchUpPending = false
+
   function notifyUser(event: NotifiableEvent): void {
-    const { session, device } = store.getState()
+    const state = store.getState()
     const notification =
-      session.current &&
-      buildNotification(event, session.current, getToday(new Date()))
+      state.session.current &&
+      buildNotification(event, state.session.current, getToday(new Date()))
     if (
       !notification ||
-      device.shownNotificationIds.includes(notification.id)
+      state.device.shownNotificationIds.includes(notification.id)
     ) {
       return
     }
     store.dispatch(markNotificationShown(notification.id))
-    showEventToast(notification, () =>
-      store.dispatch(openOrder(notification.target))
-    )
     void notifications.showNotification(notification)
+    // A banner would cover the company picker.
+    if (selectCompanyOption(state)) {
+      showEventToast(notification, () =>
+        store.dispatch(openOrder(notification.target))
+      )
+    }
   }
 
   /** Events are not replayed, so a new connection reads the current state. */
   async function notifyAboutMissedOrders(): Promise<void> {
-    const companyId = store
-      .getState()
-      .session.current?.memberships.filter(
-        ({ role }) => role === "restaurant" || role === "supervisor"
-      )
-      .map((membership) => membership.companyId)
-    if (!companyId?.length) {
+    isCatchUpPending = false
+    const orders = await store.dispatch(loadOpenOrders())
+    if (!orders) {
+      isCatchUpPending = true
       return
     }
-    const result = await store.dispatch(
-      ordersApi.endpoints.listOpenOrders.initiate(
-        { companyId, today: getToday(new Date()) },
-        { subscribe: false, forceRefetch: true }
-      )
-    )
-    for (const order of result.isSuccess ? result.data : []) {
+    for (const order of orders) {
       notifyUser({ ...order, type: "order.updated", orderId: order.id })
     }
   }
 
-  notifications.setPressHandler((target) => store.dispatch(openOrder(target)))
-  gateway.onMessage((message) => {
-    const userId = store.getState().session.current?.user.id
-    if (message.type === "authenticated") {
+  function handleMessage(message: PushMessage): void {
+    if ("orderId" in message) {
+      const obsoleteId = getObsoleteNotificationId(message)
+      if (obsoleteId) {
+        void notifications.dismissNotification(obsoleteId)
+      }
+      if (message.actorUserId !== selectUser(store.getState())?.id) {
+        notifyUser(message)
+      }
+    } else if (
+      message.type === "authenticated" ||
+      (message.type === "pong" && isCatchUpPending)
+    ) {
       void notifyAboutMissedOrders()
-    } else if ("orderId" in message && message.actorUserId !== userId) {
-      notifyUser(message)
+    }
+  }
+
+  gateway.onMessage(handleMessage)
+  observeStore(store, selectMemberships, (memberships) => {
+    // A new membership may already have open orders.
+    isCatchUpPending = true
+    if (memberships.length === 0) {
+      void notifications.dismissAllNotifications()
     }
   })
 }

@@ -29,8 +29,6 @@ export function signIn({
   return async (dispatch, _getState, { httpClient, platformServices }) => {
     await platformServices.tokenStorage.saveToken(token)
     httpClient.token = token
-    // The cache may be that of another user, whose session expired.
-    dispatch(api.util.resetApiState())
     dispatch(startSession(session))
   }
 }
@@ -41,7 +39,6 @@ export function signOut(userId: string): AppThunk<Promise<void>> {
     const { token } = httpClient
     httpClient.token = null
     dispatch(endSession({ userId }))
-    dispatch(api.util.resetApiState())
     await platformServices.tokenStorage.clearToken()
     await dispatch(
       authApi.endpoints.revokeSession.initiate(token, { track: false })

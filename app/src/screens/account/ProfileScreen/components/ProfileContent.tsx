@@ -19,6 +19,7 @@ import { useAppSelector } from "store/hooks"
 import { selectCompanyOptions } from "store/session/slice"
 import { joinDetails } from "utils/joinDetails"
 
+import { ForegroundServiceSetting } from "./ForegroundServiceSetting"
 import { NotificationSettings } from "./NotificationSettings"
 
 export function ProfileContent(): ReactElement {
@@ -49,6 +50,7 @@ export function ProfileContent(): ReactElement {
             onPress={canSwitchCompany ? companySheet.open : undefined}
           />
           <NotificationSettings />
+          <ForegroundServiceSetting />
         </View>
       </ScrollBody>
       <Footer>

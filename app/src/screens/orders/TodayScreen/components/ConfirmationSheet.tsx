@@ -14,6 +14,8 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import type { SentOrder } from "store/drafts/submitDraft"
 
+import { ReadyAlertNotice } from "./ReadyAlertNotice"
+
 export function ConfirmationSheet({
   order,
   remainingCount,
@@ -66,6 +68,7 @@ export function ConfirmationSheet({
       {order.status === "cancelled" && (
         <Notice tone="error" message={t("today.confirmation.cancelled")} />
       )}
+      <ReadyAlertNotice />
     </Sheet>
   )
 }
