@@ -53,11 +53,11 @@ function selectStoredQueries(queries: Queries): Record<string, object> {
       error: undefined,
       data: keepFirstPage(entry.data),
     }
-    characterCount += JSON.stringify(storedEntry).length
-    if (characterCount > MAX_STORED_CHARACTERS) {
-      break
+    const entryLength = JSON.stringify(storedEntry).length
+    if (characterCount + entryLength <= MAX_STORED_CHARACTERS) {
+      characterCount += entryLength
+      storedQueries[key] = storedEntry
     }
-    storedQueries[key] = storedEntry
   }
   return storedQueries
 }

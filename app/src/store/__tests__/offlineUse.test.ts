@@ -1,0 +1,205 @@
+import { act, screen } from "@testing-library/react-native"
+import type { AppStore } from "store/createStore"
+import { expireSession } from "store/session/slice"
+import { signIn, signOut } from "store/session/thunks"
+import { pressButton, pressControl, returnToForeground } from "testing/actions"
+import { createFakeApi, listRequestBodies } from "testing/createFakeApi"
+import { createFakeServices } from "testing/createFakeServices"
+import {
+  buildId,
+  buildMembership,
+  buildOrder,
+  buildPage,
+  buildRoster,
+  buildSession,
+  buildTeam,
+  ids,
+  people,
+} from "testing/records"
+import { advanceTime, renderApp } from "testing/renderApp"
+
+// Phones hold drafts in this format. Never edit the file: add a migration.
+import storedDrafts from "./storedDrafts.version1.json"
+
+type App = Awaited<ReturnType<typeof renderApp>>
+
+const ROSTER_PATH = `/teams/${ids.team}/roster`
+const newEmployee = {
+  id: buildId(202),
+  fullName: "Bruno Dias",
+  registration: "00800",
+}
+const newRoster = buildRoster({ employees: [newEmployee] })
+
+function findPerson(name: RegExp) {
+  return screen.findByRole("checkbox", { name })
+}
+
+function enableAirplaneMode({ api, services }: App) {
+  api.reset()
+  api.onAny().networkError()
+  act(() => services.network.emitReport({ hasNetwork: false }))
+}
+
+async function restartInAirplaneMode(app: App, time = "2027-01-08T09:00") {
+  enableAirplaneMode(app)
+  await app.closeApp()
+  jest.setSystemTime(new Date(`${time}:00-03:00`))
+  return renderApp({ api: app.api, services: app.services })
+}
+
+async function renderToday(api = createFakeApi()) {
+  const app = await renderApp({ role: "supervisor", api })
+  await findPerson(/Adriana/)
+  return app
+}
+
+describe("a start in airplane mode", () => {
+  it("opens the restaurant's queue with the time of its data", async () => {
+    const api = createFakeApi()
+    api.onGet("/orders").reply(200, buildPage([buildOrder()]))
+    const app = await renderApp({ role: "restaurant", api })
+    await screen.findByText("Pendentes · 1")
+
+    await restartInAirplaneMode(app)
+
+    expect(await screen.findByText("Pendentes · 1")).toBeOnTheScreen()
+    expect(screen.getByText("Dados de 08/01/2027 05:30")).toBeOnTheScreen()
+  })
+
+  it("builds a draft for any team loaded before, on a date never loaded", async () => {
+    const otherTeam = buildTeam({ id: buildId(9), name: "Plantio 2" })
+    const api = createFakeApi()
+    api.onGet("/teams").reply(200, buildPage([buildTeam(), otherTeam]))
+    api.onGet(`/teams/${otherTeam.id}/roster`).reply(200, newRoster)
+    const app = await renderToday(api)
+    await pressButton(/Trocar de equipe/)
+    await pressControl("radio", /Plantio 2/)
+    // RTK Query would remove the first team's roster after a minute.
+    await advanceTime(120_000)
+
+    await restartInAirplaneMode(app, "2027-01-11T05:00")
+    await pressButton(/Trocar de equipe/)
+    await pressControl("radio", /Plantio 1/)
+    await pressControl("checkbox", /Adriana/)
+
+    expect(screen.getByText("11/01/2027")).toBeOnTheScreen()
+    expect(
+      screen.getByRole("button", { name: /Revisar pedido/ })
+    ).toHaveTextContent(/R\$ 30,50/)
+  })
+
+  it("keeps the cache for the next start", async () => {
+    const offlineApp = await restartInAirplaneMode(await renderToday())
+
+    await restartInAirplaneMode(offlineApp)
+
+    expect(await findPerson(/Adriana/)).toBeOnTheScreen()
+  })
+
+  it("refreshes the screen when the server is reachable again", async () => {
+    const { api, services } = await restartInAirplaneMode(await renderToday())
+    await advanceTime(1000)
+    api.reset()
+    api.onGet(ROSTER_PATH).reply(200, newRoster)
+
+    act(() =>
+      services.network.emitReport({ hasNetwork: true, isServerReachable: true })
+    )
+
+    expect(await findPerson(/Bruno/)).toBeOnTheScreen()
+  })
+})
+
+it("refreshes the screen on return to the foreground", async () => {
+  const { api } = await renderToday()
+  api.onGet(ROSTER_PATH).reply(200, newRoster)
+
+  await returnToForeground()
+
+  expect(await findPerson(/Bruno/)).toBeOnTheScreen()
+})
+
+describe("another user on the same phone", () => {
+  async function signInAsOtherUser(store: AppStore) {
+    const session = buildSession([buildMembership("supervisor")])
+    const user = { ...session.user, id: ids.otherUser }
+    await act(() =>
+      store.dispatch(signIn({ ...session, user, token: "other-token" }))
+    )
+    await advanceTime(100)
+  }
+
+  it.each([
+    ["signed out", (store: AppStore) => store.dispatch(signOut(ids.user))],
+    ["expired", (store: AppStore) => store.dispatch(expireSession())],
+  ])(
+    "sees no cached data of a session that was %s",
+    async (_outcome, endSession) => {
+      const app = await renderToday()
+      await act(async () => endSession(app.store))
+      enableAirplaneMode(app)
+
+      await signInAsOtherUser(app.store)
+
+      expect(
+        await screen.findByText("Não foi possível carregar")
+      ).toBeOnTheScreen()
+      expect(screen.queryByText(/Adriana|Plantio/)).toBeNull()
+    }
+  )
+
+  it("does not see the draft of an expired session", async () => {
+    const { store, emitMessages } = await renderToday()
+    await pressControl("checkbox", /Adriana/)
+    await emitMessages({ type: "unauthenticated" })
+
+    await signInAsOtherUser(store)
+
+    expect(await findPerson(/Adriana/)).not.toBeChecked()
+  })
+})
+
+describe("a draft", () => {
+  it("opens whole from version 1 of the stored format", async () => {
+    const services = createFakeServices()
+    await services.keyValueStorage.setItem(
+      "matula:drafts",
+      JSON.stringify(storedDrafts)
+    )
+    const { api } = await renderApp({ role: "supervisor", services })
+    expect(await findPerson(/Zélia Nunes/)).toBeChecked()
+
+    await pressButton(/Revisar pedido/)
+    await pressButton("Enviar pedido")
+
+    expect(listRequestBodies(api, "/orders")).toEqual([
+      {
+        draftId: "6f1d3c1e-52b7-4c0a-9a55-3d2f8e7b9c41",
+        teamId: ids.team,
+        type: "field",
+        serviceDate: "2027-01-08",
+        employeeIds: [people.adriana.id, buildId(201)],
+        supplierId: ids.supplier,
+        requestedTime: "07:15",
+        note: "Sem carne",
+      },
+    ])
+  })
+
+  it("survives a render error and the recovery screen", async () => {
+    const { api, emitMessages } = await renderToday()
+    await pressControl("checkbox", /Adriana/)
+    const consoleError = jest
+      .spyOn(console, "error")
+      .mockImplementation(() => {})
+    api.onGet(ROSTER_PATH).reply(200, {})
+    await emitMessages({ type: "company.updated", companyId: ids.company })
+    consoleError.mockRestore()
+    api.onGet(ROSTER_PATH).reply(200, buildRoster())
+
+    await pressButton("Voltar ao Matula")
+
+    expect(await findPerson(/Adriana/)).toBeChecked()
+  })
+})
