@@ -9,7 +9,7 @@ import { createTable } from "../pdf/createTable"
 import type { PdfSection } from "../pdf/layout"
 
 /** In points: room for a handwritten signature. */
-const SIGNATURE_ROW_HEIGHT = 25
+const SIGNATURE_ROW_HEIGHT = 22
 
 export function createPeopleTable(order: Order): PdfSection {
   return createTable({

@@ -15,7 +15,7 @@ const LOGO_SIZE = 36
 const LOGO_VIEW_BOX_SIZE = 72
 const TITLE_INDENT = LOGO_SIZE + 12
 const TITLE_HEIGHT = LOGO_SIZE + 18
-const LABEL_WIDTH = 72
+const LABEL_WIDTH = 80
 
 type Detail = { label: string; value: string }
 

@@ -141,13 +141,12 @@ export function createTable(table: PdfTable): PdfSection {
     const header = measureRow(document, table, titles, "header")
     yield { ...header, marginTop: 8, keepsWithNext: true }
 
-    for (const [index, { cells, kind }] of table.rows.entries()) {
-      const nextKind = table.rows[index + 1]?.kind
+    for (const { cells, kind } of table.rows) {
       yield {
         ...measureRow(document, table, cells, kind ?? "data"),
         repeatedHeader: header,
-        keepsWithNext:
-          kind === "group" || nextKind === "subtotal" || nextKind === "total",
+        keepsWithNext: kind === "group",
+        keepsWithPrevious: kind === "subtotal" || kind === "total",
       }
     }
   }

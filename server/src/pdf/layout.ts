@@ -16,6 +16,8 @@ export type Block = {
   marginTop?: number
   /** Forbids a page break after this block. */
   keepsWithNext?: boolean
+  /** Forbids a page break before this block. */
+  keepsWithPrevious?: boolean
   /** Drawn above this block when it starts a page. */
   repeatedHeader?: Block
 }

@@ -7,11 +7,11 @@ export type PositionedBlock = { block: Block; offset: number }
 function* groupBlocks(blocks: Iterable<Block>): Generator<Block[]> {
   let group: Block[] = []
   for (const block of blocks) {
-    group.push(block)
-    if (!block.keepsWithNext) {
+    if (!block.keepsWithPrevious && !group.at(-1)?.keepsWithNext) {
       yield group
       group = []
     }
+    group.push(block)
   }
   yield group
 }
