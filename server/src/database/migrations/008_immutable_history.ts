@@ -21,15 +21,23 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     CREATE TRIGGER refuse_update BEFORE UPDATE ON audit_entries
       EXECUTE FUNCTION refuse_history_change();
 
-    -- Only the columns that follow the order's status may change.
+    -- Only the columns that follow an unfinished order's status may change.
     CREATE TRIGGER refuse_update BEFORE UPDATE ON orders FOR EACH ROW
       WHEN (
         to_jsonb(OLD) - 'status' - 'ready_delay_minutes'
           <> to_jsonb(NEW) - 'status' - 'ready_delay_minutes'
+        OR OLD.status IN ('picked_up', 'cancelled')
+        OR (
+          OLD.ready_delay_minutes IS NOT NULL
+          AND NEW.ready_delay_minutes IS DISTINCT FROM OLD.ready_delay_minutes
+        )
       )
       EXECUTE FUNCTION refuse_history_change();
     CREATE TRIGGER refuse_update BEFORE UPDATE ON order_people FOR EACH ROW
-      WHEN (to_jsonb(OLD) - 'is_released' <> to_jsonb(NEW) - 'is_released')
+      WHEN (
+        to_jsonb(OLD) - 'is_released' <> to_jsonb(NEW) - 'is_released'
+        OR OLD.is_released
+      )
       EXECUTE FUNCTION refuse_history_change();
 
     -- Each included meal has one portion per person, so the frozen quantities
