@@ -15,6 +15,7 @@ export const settings = {
     bottle: "Tamanho do garrafão",
     orderTypes: "Tipos de pedido com gelo",
     unit: "litros",
+    summary: { perPerson: "Por pessoa", bottle: "Garrafão" },
   },
   orderTypes: {
     title: "Tipos de pedido",

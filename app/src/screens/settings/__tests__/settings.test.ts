@@ -46,7 +46,7 @@ it.each([
 })
 
 it.each(["1,5", "1.5"])("saves the liters typed as %s as 1.5", async (text) => {
-  const { api } = await openSettingsForm(/Gelo por pessoa/, {
+  const { api } = await openSettingsForm(/Garrafão/, {
     ...settings,
     iceLitersPerPerson: 3,
   })
@@ -91,7 +91,7 @@ it.each([
 )
 
 it("updates the example while the liters are typed", async () => {
-  await openSettingsForm(/Gelo por pessoa/)
+  await openSettingsForm(/Garrafão/)
 
   await typeText("Gelo por pessoa", "3")
 

@@ -25,6 +25,7 @@ import {
 import type { Organization } from "services/api/organization"
 import { useUpdateTeamMutation } from "services/api/teams"
 
+import { hasOtherAdministrator } from "../hasOtherAdministrator"
 import {
   membershipFormSchema,
   type MembershipFormValues,
@@ -51,7 +52,7 @@ export function MembershipForm({
   children,
 }: MembershipFormProps): ReactElement {
   const { t } = useTranslation()
-  const isCurrentUser = useCurrentUser().id === membership?.userId
+  const currentUserId = useCurrentUser().id
   const [createMembership] = useCreateMembershipMutation()
   const [updateMembership] = useUpdateMembershipMutation()
   const [updateTeam] = useUpdateTeamMutation()
@@ -78,6 +79,10 @@ export function MembershipForm({
     }
     return newMembership
   }
+  const isLeavingAdminRole =
+    membership?.userId === currentUserId &&
+    role !== "admin" &&
+    hasOtherAdministrator(organization.memberships, currentUserId)
 
   function saveMembership(fields: NewMembership): Promise<Membership> {
     return membership
@@ -134,7 +139,7 @@ export function MembershipForm({
           description: t(`memberships.roleDescriptions.${value}`),
         }))}
       />
-      {isCurrentUser && role !== "admin" && (
+      {isLeavingAdminRole && (
         <Notice message={t("memberships.form.leavingAdmin")} />
       )}
       {role === "restaurant" && (

@@ -13,6 +13,7 @@ import { View } from "react-native"
 import { useRemoveMembershipMutation } from "services/api/memberships"
 import type { Organization } from "services/api/organization"
 
+import { hasOtherAdministrator } from "../hasOtherAdministrator"
 import { UnassignedTeamsNotice } from "./UnassignedTeamsNotice"
 
 type RemoveMembershipButtonProps = {
@@ -31,9 +32,7 @@ export function RemoveMembershipButton({
   const subject = useCurrentUser().id === userId ? "self" : "other"
   const [removeMembership, { isLoading, error, reset }] =
     useRemoveMembershipMutation()
-  const hasOtherAdministrator = organization.memberships.some(
-    ({ id, role }) => role === "admin" && id !== membershipId
-  )
+  const canRemove = hasOtherAdministrator(organization.memberships, userId)
 
   function closeSheet(): void {
     reset()
@@ -54,10 +53,10 @@ export function RemoveMembershipButton({
         icon={UserX}
         color="error"
         label={t("memberships.removal.action")}
-        isDisabled={!hasOtherAdministrator}
+        isDisabled={!canRemove}
         onPress={sheet.open}
       />
-      {!hasOtherAdministrator && (
+      {!canRemove && (
         <Caption>
           {membershipErrors.last_administrator.formatMessage({ membershipId })}
         </Caption>

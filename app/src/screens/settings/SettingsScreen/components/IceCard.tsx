@@ -14,11 +14,11 @@ export function IceCard({ settings }: { settings: Settings }): ReactElement {
       title={t("settings.ice.title")}
       values={[
         {
-          label: t("settings.ice.perPerson"),
+          label: t("settings.ice.summary.perPerson"),
           text: formatLiters(settings.iceLitersPerPerson),
         },
         {
-          label: t("settings.ice.bottle"),
+          label: t("settings.ice.summary.bottle"),
           text: formatLiters(settings.bottleLiters),
         },
       ]}
