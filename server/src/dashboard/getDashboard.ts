@@ -5,6 +5,7 @@ import type {
   DashboardTeam,
 } from "@matula/domain/dashboard/schemas"
 import { sumTotals } from "@matula/domain/dashboard/sumTotals"
+import { COUNTED_STATUSES } from "@matula/domain/reports/totals"
 import { getToday } from "@matula/domain/time/localTime"
 
 import { type AccessScope, listPermittedMemberships } from "../access/scope"
@@ -25,7 +26,7 @@ async function listActiveTeams(
     .select("orders.teamId")
     .where(matchAny("orders.companyId", companyIds))
     .where("orders.serviceDate", "=", getToday(now))
-    .where("orders.status", "<>", "cancelled")
+    .where(matchAny("orders.status", COUNTED_STATUSES))
 
   const teams = await selectTeams(db, memberships)
     .select((eb) => eb("teams.id", "in", orderingTeamIds).as("hasOrder"))

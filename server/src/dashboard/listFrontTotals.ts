@@ -3,6 +3,7 @@ import type { DashboardFront } from "@matula/domain/dashboard/schemas"
 import { NO_ORDERS } from "@matula/domain/dashboard/sumTotals"
 import { UNFINISHED_STATUSES } from "@matula/domain/orders/status"
 import { getMonthStart } from "@matula/domain/time/calendar"
+import { COUNTED_STATUSES } from "@matula/domain/reports/totals"
 import { getToday } from "@matula/domain/time/localTime"
 import { sql } from "kysely"
 
@@ -46,7 +47,7 @@ export async function listFrontTotals(
     .select(sql<number>`sum(orders.total_cents)`.as("value"))
     .where("orders.serviceDate", ">=", getMonthStart(today))
     .where("orders.serviceDate", "<=", today)
-    .where("orders.status", "<>", "cancelled")
+    .where(matchAny("orders.status", COUNTED_STATUSES))
   const statusCountsQuery = ordersByFront
     .select(({ fn }) => [
       "orders.status",
@@ -62,7 +63,7 @@ export async function listFrontTotals(
     .innerJoin("orderPeople", "orderPeople.orderId", "orders.id")
     .select(sql<number>`count(DISTINCT order_people.employee_id)`.as("value"))
     .where("orders.serviceDate", "=", today)
-    .where("orders.status", "<>", "cancelled")
+    .where(matchAny("orders.status", COUNTED_STATUSES))
   const earlierCountsQuery = ordersByFront
     .select(sql<number>`count(*)`.as("value"))
     .where("orders.serviceDate", "<", today)

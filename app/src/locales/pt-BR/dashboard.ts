@@ -33,10 +33,10 @@ export const dashboard = {
   },
   earlier: {
     title: "Dias anteriores",
-    notice_one: "{{count}} pedido em aberto de dias anteriores",
-    notice_other: "{{count}} pedidos em aberto de dias anteriores",
+    notice_one: "{{count}} em aberto de dias anteriores",
+    notice_other: "{{count}} em aberto de dias anteriores",
   },
-  noProblems: "Todas as equipes pediram e nada está atrasado.",
+  noProblems: "Todas as equipes pediram, sem atrasos.",
   empty: {
     title: "Nenhuma frente ainda",
     message: "As frentes aparecem aqui assim que o administrador as cadastra.",

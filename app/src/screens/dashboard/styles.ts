@@ -7,7 +7,7 @@ export const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
   },
-  frontHeader: { paddingTop: spacing.lg },
+  frontHeader: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
   costCard: { gap: 0 },
   costShare: {
     minHeight: sizes.touchTarget,
@@ -15,6 +15,8 @@ export const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   costToggle: { marginBottom: -spacing.md },
+  // The button keeps its touch target without making the title row taller.
+  titleAction: { marginVertical: -spacing.md },
   teams: { paddingTop: spacing.lg },
   emptyText: { paddingVertical: spacing.sm },
 })

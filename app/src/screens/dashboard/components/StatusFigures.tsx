@@ -9,6 +9,9 @@ import { useClock } from "hooks/useClock"
 import { useOpenOrderList } from "hooks/useOpenOrderList"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { styles } from "../styles"
 
 type StatusFiguresProps = {
   date: string
@@ -46,10 +49,14 @@ export function StatusFigures({
     })
   )
   const cancelledButton = orderCountByStatus.cancelled > 0 && (
-    <TextButton
-      label={t("dashboard.cancelled", { count: orderCountByStatus.cancelled })}
-      onPress={() => openOrders("cancelled")}
-    />
+    <View style={styles.titleAction}>
+      <TextButton
+        label={t("dashboard.cancelled", {
+          count: orderCountByStatus.cancelled,
+        })}
+        onPress={() => openOrders("cancelled")}
+      />
+    </View>
   )
   // Offline, the cached dashboard may be that of an earlier date.
   const title =
