@@ -52,6 +52,12 @@ async function switchCompany(page: Page, name: string) {
   await page.getByRole("radio", { name }).tap()
 }
 
+async function typeLunchPrice(page: Page, text: string) {
+  await openTab(page, "Ajustes")
+  await tapButton(page, "Preços das refeições")
+  await page.getByRole("textbox", { name: "Almoço" }).fill(text)
+}
+
 function getMonthCost(page: Page) {
   return page.getByRole("button", { name: /^Custo de .* até hoje/ })
 }
@@ -192,9 +198,7 @@ test("an open Today screen picks up changed people, prices and restaurants", asy
 
   await test.step("prices", async () => {
     const adminPage = await openAppAs(admin)
-    await openTab(adminPage, "Ajustes")
-    await tapButton(adminPage, "Preços das refeições")
-    await adminPage.getByRole("textbox", { name: "Almoço" }).fill("25")
+    await typeLunchPrice(adminPage, "25")
     await tapButton(adminPage, "Salvar")
 
     await expect(
@@ -220,4 +224,17 @@ test("an open Today screen picks up changed people, prices and restaurants", asy
 
     await expect(getVisibleText(page, "Fogão de Lenha")).toBeVisible()
   })
+})
+
+test("the browser asks before it discards an edited price", async ({
+  company,
+  openAppAs,
+}) => {
+  const page = await openAppAs(company.admin)
+  await typeLunchPrice(page, "25")
+  const dialog = page.waitForEvent("dialog")
+
+  await page.close({ runBeforeUnload: true })
+
+  expect((await dialog).type()).toBe("beforeunload")
 })

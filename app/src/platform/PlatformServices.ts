@@ -18,4 +18,6 @@ export type PlatformServices = {
   filePicker: FilePicker
   photos: Photos
   sharing: Sharing
+  /** Makes a browser ask before it reloads or closes. Returns the cleanup. */
+  preventUnload?: () => () => void
 }

@@ -10,6 +10,7 @@ import { showSuccessToast } from "components/feedback/toasts"
 import { Footer } from "components/layout/Footer"
 import { ScrollBody } from "components/layout/ScrollBody"
 import { ConfirmSheet } from "components/sheets/ConfirmSheet"
+import { useRuntime } from "hooks/useRuntime"
 import { type ReactElement, type ReactNode, useEffect, useState } from "react"
 import {
   type FieldValues,
@@ -52,6 +53,7 @@ export function Form<Input extends FieldValues, Output>({
 }: FormProps<Input, Output>): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const { preventUnload } = useRuntime().platformServices
   const { isDirty, isSubmitting, errors } = useFormState({
     control: form.control,
   })
@@ -61,8 +63,11 @@ export function Form<Input extends FieldValues, Output>({
     null
   )
 
-  usePreventRemove(isDirty && !isSaved, ({ data }) =>
-    setBlockedAction(data.action)
+  const hasUnsavedEdits = isDirty && !isSaved
+  usePreventRemove(hasUnsavedEdits, ({ data }) => setBlockedAction(data.action))
+  useEffect(
+    () => (hasUnsavedEdits ? preventUnload?.() : undefined),
+    [hasUnsavedEdits, preventUnload]
   )
 
   // In an effect, so that `usePreventRemove` has seen `isSaved` first.

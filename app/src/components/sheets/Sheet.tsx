@@ -139,7 +139,13 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  closeArea: { position: "absolute", inset: 0, outlineWidth: 0 },
+  // A browser's default outline style, "auto", ignores the width.
+  closeArea: {
+    position: "absolute",
+    inset: 0,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
   column: {
     flex: 1,
     width: "100%",

@@ -3,6 +3,7 @@ import type { PlatformServices } from "../PlatformServices"
 import { createNotifications } from "./createNotifications"
 import { createPhotos } from "./createPhotos"
 import { filePicker } from "./filePicker"
+import { preventUnload } from "./preventUnload"
 import { sharing } from "./sharing"
 import { keyValueStorage, tokenStorage } from "./storage"
 
@@ -21,5 +22,6 @@ export function createWebServices(apiUrl: string): PlatformServices {
     filePicker,
     photos: createPhotos(),
     sharing,
+    preventUnload,
   }
 }
