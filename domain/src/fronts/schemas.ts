@@ -7,6 +7,8 @@ import {
   pageQuerySchema,
 } from "../api/lists"
 
+const MAX_CHOSEN_FRONTS = 500
+
 export const FRONT_KINDS = ["external", "internal"] as const
 export type FrontKind = (typeof FRONT_KINDS)[number]
 
@@ -39,6 +41,10 @@ export type FrontUpdate = z.infer<typeof frontUpdateSchema>
  */
 export const frontIdsSchema = z
   .array(idSchema, "Escolha pelo menos uma frente, ou “Todas as frentes”.")
+  .max(
+    MAX_CHOSEN_FRONTS,
+    `Escolha até ${MAX_CHOSEN_FRONTS} frentes, ou “Todas as frentes”.`
+  )
   .overwrite((frontIds) => [...new Set(frontIds)])
 
 export const frontQuerySchema = pageQuerySchema.extend({

@@ -10,6 +10,9 @@ import {
 } from "../limits"
 import { MEALS, ORDER_TYPES } from "../orders/enums"
 
+/** Counted before repetitions are removed. */
+const MAX_LIST_LENGTH = 20
+
 const PRICE_MESSAGE = `O preço deve ficar entre ${formatCurrency(0)} e ${formatCurrency(MAX_PRICE_CENTS)}.`
 const ICE_MESSAGE = `O gelo por pessoa deve ficar entre 0 e ${formatLiters(MAX_ICE_LITERS_PER_PERSON)}.`
 const BOTTLE_MESSAGE = `O garrafão deve ter entre ${formatLiters(MIN_BOTTLE_LITERS)} e ${formatLiters(MAX_BOTTLE_LITERS)}.`
@@ -43,11 +46,13 @@ export const settingsSchema = z.object({
   // Both lists are sets: parsing removes repetitions and sorts the values.
   iceOrderTypes: z
     .array(z.enum(ORDER_TYPES))
+    .max(MAX_LIST_LENGTH)
     .overwrite((types) => ORDER_TYPES.filter((type) => types.includes(type))),
   mealsByType: z.record(
     z.enum(ORDER_TYPES),
     z
       .array(z.enum(MEALS))
+      .max(MAX_LIST_LENGTH)
       .overwrite((meals) => MEALS.filter((meal) => meals.includes(meal)))
       .min(1, "Cada tipo de pedido inclui pelo menos uma refeição.")
   ),
