@@ -5,9 +5,9 @@ import {
   openEventSocket,
   subscribeToEvents,
 } from "../../server/src/testing/openEventSocket"
-import { requestCode } from "../support/api"
+import { callApi, requestCode } from "../support/api"
 import type { Backend } from "../support/startBackend"
-import { it, postOrder, startBlockedSubmit } from "./fixtures"
+import { it, postOrder, startBlockedRequest } from "./fixtures"
 
 const TRY_AGAIN_LATER = 1013
 
@@ -62,7 +62,9 @@ it("returns 503 to a request whose connection is dropped", async ({
   backend,
   company,
 }) => {
-  const submit = await startBlockedSubmit(backend, backend, company)
+  const submit = await startBlockedRequest(backend, () =>
+    postOrder(backend, company)
+  )
 
   await submit.dropConnection()
   await submit.releaseLock()
@@ -71,6 +73,23 @@ it("returns 503 to a request whose connection is dropped", async ({
     code: "database_unavailable",
     message: "O serviço está indisponível no momento. Tente novamente.",
   })
+})
+
+it("aborts a CSV download instead of ending it early", async ({
+  backend,
+  company,
+}) => {
+  const path =
+    "/reports/export?format=csv&groupBy=employee&startDate=2027-01-01&endDate=2027-01-31"
+  const download = await startBlockedRequest(backend, () =>
+    callApi(backend, company.admin, "GET", path)
+  )
+
+  await download.dropConnection()
+  await download.releaseLock()
+
+  const response = await download.response
+  await expect(response.text()).rejects.toThrow("terminated")
 })
 
 it("closes the open sockets", async ({ backend, company }) => {

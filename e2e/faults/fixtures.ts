@@ -63,15 +63,14 @@ export function postOrder(
   return callApi(server, company.supervisor, "POST", "/orders", submission)
 }
 
-/** Starts a submit that waits in PostgreSQL until `releaseLock` is called. */
-export async function startBlockedSubmit(
+/** Sends a request that waits for `order_people` until `releaseLock`. */
+export async function startBlockedRequest<Result>(
   { db }: Backend,
-  server: { origin: string },
-  company: SampleCompany
+  sendRequest: () => Promise<Result>
 ) {
   const transaction = await db.startTransaction().execute()
-  await sql`LOCK order_counters IN EXCLUSIVE MODE`.execute(transaction)
-  const response = postOrder(server, company)
+  await sql`LOCK order_people`.execute(transaction)
+  const response = sendRequest()
 
   const blockedSessions = sql`
     SELECT pid FROM pg_stat_activity

@@ -13,7 +13,7 @@ import {
   it,
   postOrder,
   startAdditionalProcess,
-  startBlockedSubmit,
+  startBlockedRequest,
 } from "./fixtures"
 
 async function listStoredOrders({ db }: Backend, companies: SampleCompany[]) {
@@ -69,7 +69,9 @@ it("stores each acknowledged order once and whole across SIGKILLs", async ({
 
 it("finishes a request in flight on SIGTERM", async ({ backend, company }) => {
   const server = await startAdditionalProcess(backend)
-  const submit = await startBlockedSubmit(backend, server, company)
+  const submit = await startBlockedRequest(backend, () =>
+    postOrder(server, company)
+  )
 
   const exitCode = server.stop("SIGTERM")
   await expect.poll(() => server.outputLines.join()).toContain("shutting down")

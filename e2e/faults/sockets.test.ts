@@ -1,3 +1,6 @@
+import net from "node:net"
+import { text } from "node:stream/consumers"
+
 import { expect } from "vitest"
 
 import { publishOrderEvent } from "../../server/src/events/publish"
@@ -64,4 +67,18 @@ it("closes a socket that stops reading", async ({ backend, company }) => {
 
   feed.socket.resume()
   expect(await feed.closeCode).toBe(1006)
+})
+
+it("closes a connection that asks another route for an upgrade", async ({
+  backend,
+}) => {
+  const { hostname, port } = new URL(backend.origin)
+  const socket = net.connect(Number(port), hostname)
+
+  socket.write(
+    `GET /api/orders HTTP/1.1\r\nHost: ${hostname}\r\nConnection: Upgrade\r\nUpgrade: websocket\r\n\r\n`
+  )
+
+  // `text` resolves when the server ends the connection.
+  expect(await text(socket)).toContain("401 Unauthorized")
 })

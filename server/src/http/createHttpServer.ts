@@ -12,6 +12,7 @@ import { serializeError } from "./serializeError"
 
 // Time to receive a request; a photo uploads slowly on a weak signal.
 const REQUEST_TIMEOUT_MS = 5 * millisecondsInMinute
+const UPGRADE_TIMEOUT_MS = 2000
 
 /** The route pattern, because a URL has search text or a photo's signature. */
 function serializeRequest(request: FastifyRequest): Record<string, unknown> {
@@ -37,6 +38,11 @@ export function createHttpServer(config: Config): FastifyInstance {
     return503OnClosing: false,
   })
 
+  // No HTTP timeout covers a connection after an upgrade request, so one that a
+  // route answers normally would stay open. A WebSocket clears this timeout.
+  server.server.on("upgrade", ({ socket }) => {
+    socket.setTimeout(UPGRADE_TIMEOUT_MS, () => socket.destroy())
+  })
   server.setErrorHandler(handleError)
   server.setNotFoundHandler(() => {
     throw new ApiError("not_found", { resource: "route" })
