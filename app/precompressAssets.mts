@@ -1,10 +1,23 @@
 import { readFile, writeFile } from "node:fs/promises"
 import path from "node:path"
-import { brotliCompressSync, gzipSync } from "node:zlib"
+import { promisify } from "node:util"
+import zlib from "node:zlib"
 
 import type { Plugin } from "vite"
 
 const COMPRESSIBLE_FILE_PATTERN = /\.(js|css|html|svg)$/
+
+const compressWithBrotli = promisify(zlib.brotliCompress)
+const compressWithGzip = promisify(zlib.gzip)
+
+async function writeCompressedCopies(filePath: string): Promise<void> {
+  const content = await readFile(filePath)
+  await writeFile(`${filePath}.br`, await compressWithBrotli(content))
+  await writeFile(
+    `${filePath}.gz`,
+    await compressWithGzip(content, { level: 9 })
+  )
+}
 
 /**
  * Writes a `.br` and a `.gz` copy of each text file of the build. Browsers ask
@@ -17,11 +30,7 @@ export function precompressAssets(): Plugin {
       const filePaths = Object.keys(bundle)
         .filter((fileName) => COMPRESSIBLE_FILE_PATTERN.test(fileName))
         .map((fileName) => path.join(outputDirectory, fileName))
-      for (const filePath of filePaths) {
-        const content = await readFile(filePath)
-        await writeFile(`${filePath}.br`, brotliCompressSync(content))
-        await writeFile(`${filePath}.gz`, gzipSync(content, { level: 9 }))
-      }
+      await Promise.all(filePaths.map(writeCompressedCopies))
     },
   }
 }

@@ -47,6 +47,8 @@ export default defineConfig(({ mode }) => ({
     chunkSizeWarningLimit: 2500,
     rolldownOptions: {
       moduleTypes,
+      // Brotli takes most of the build's time, which this check would report.
+      checks: { bundlerTimings: false },
       treeshake: {
         moduleSideEffects: [{ test: calendarPackages, sideEffects: false }],
       },
