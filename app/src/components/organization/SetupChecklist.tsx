@@ -16,9 +16,7 @@ import { SetupStepRow } from "./SetupStepRow"
 /** What a new company lacks before its first order. */
 export function SetupChecklist(): ReactElement | null {
   const { t } = useTranslation()
-  const { currentData: setup, isFetching } = useGetSetupQuery(
-    useSelectedCompany().id
-  )
+  const { currentData: setup } = useGetSetupQuery(useSelectedCompany().id)
   const [hasShownSteps, setHasShownSteps] = useState(false)
 
   if (!setup) {
@@ -51,12 +49,7 @@ export function SetupChecklist(): ReactElement | null {
       />
       <View>
         {setup.missingSteps.map((step) => (
-          <SetupStepRow
-            key={step}
-            step={step}
-            setup={setup}
-            isUpdating={isFetching}
-          />
+          <SetupStepRow key={step} step={step} setup={setup} />
         ))}
       </View>
     </Card>

@@ -21,8 +21,6 @@ import { useOpenSetupStep } from "./useOpenSetupStep"
 type SetupStepRowProps = {
   step: SetupStep
   setup: Setup
-  /** True during a refetch, which may find that the step was just done. */
-  isUpdating: boolean
 }
 
 const MARK_SIZE = 28
@@ -36,11 +34,7 @@ const prerequisites: Partial<Record<SetupStep, SetupStep>> = {
 }
 
 /** A missing step. The first one also shows its explanation and its button. */
-export function SetupStepRow({
-  step,
-  setup,
-  isUpdating,
-}: SetupStepRowProps): ReactElement {
+export function SetupStepRow({ step, setup }: SetupStepRowProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const openStep = useOpenSetupStep(setup)
@@ -90,7 +84,6 @@ export function SetupStepRow({
         </Caption>
         <Button
           label={t(`organization.setup.steps.${step}.action`)}
-          isLoading={isUpdating}
           onPress={() => openStep(step)}
         />
         {step === "employees" && (
