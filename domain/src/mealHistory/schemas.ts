@@ -1,21 +1,6 @@
 import * as z from "zod"
 
-import { dateSchema } from "../api/fields"
-import { MAX_REPORT_DAYS } from "../limits"
 import { orderSummarySchema } from "../orders/schemas"
-import { countPeriodDays } from "../time/calendar"
-
-export const mealHistoryQuerySchema = z
-  .object({ startDate: dateSchema, endDate: dateSchema })
-  .superRefine((period, context) => {
-    const dayCount = countPeriodDays(period)
-    if (dayCount < 1) {
-      context.addIssue("A data final não pode ser anterior à inicial.")
-    }
-    if (dayCount > MAX_REPORT_DAYS) {
-      context.addIssue(`O período pode ter até ${MAX_REPORT_DAYS} dias.`)
-    }
-  })
 
 /** One person's share of an order: each quantity is 0 or 1. */
 const mealHistoryEntrySchema = orderSummarySchema
@@ -26,8 +11,6 @@ const mealHistoryEntrySchema = orderSummarySchema
     status: true,
     teamId: true,
     teamName: true,
-    frontName: true,
-    supplierName: true,
     coffeeQty: true,
     lunchQty: true,
     dinnerQty: true,

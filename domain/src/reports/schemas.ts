@@ -1,10 +1,8 @@
 import * as z from "zod"
 
-import { dateSchema } from "../api/fields"
 import { idFilterSchema, pageQuerySchema, searchTextSchema } from "../api/lists"
-import { MAX_REPORT_DAYS } from "../limits"
+import { periodQuerySchema } from "../api/periodQuerySchema"
 import { MEALS, ORDER_TYPES } from "../orders/enums"
-import { countPeriodDays } from "../time/calendar"
 
 export const EXPORT_FORMATS = ["csv", "pdf"] as const
 export type ExportFormat = (typeof EXPORT_FORMATS)[number]
@@ -18,24 +16,12 @@ export const EXPORT_GROUPINGS = [
 ] as const
 export type ExportGrouping = (typeof EXPORT_GROUPINGS)[number]
 
-export const reportQuerySchema = z
-  .object({
-    startDate: dateSchema,
-    endDate: dateSchema,
-    companyId: idFilterSchema,
-    frontId: idFilterSchema,
-    teamId: idFilterSchema,
-    supplierId: idFilterSchema,
-  })
-  .superRefine((period, context) => {
-    const dayCount = countPeriodDays(period)
-    if (dayCount < 1) {
-      context.addIssue("A data final não pode ser anterior à inicial.")
-    }
-    if (dayCount > MAX_REPORT_DAYS) {
-      context.addIssue(`O período pode ter até ${MAX_REPORT_DAYS} dias.`)
-    }
-  })
+export const reportQuerySchema = periodQuerySchema.safeExtend({
+  companyId: idFilterSchema,
+  frontId: idFilterSchema,
+  teamId: idFilterSchema,
+  supplierId: idFilterSchema,
+})
 export type ReportQuery = z.infer<typeof reportQuerySchema>
 
 export const employeeCostQuerySchema = reportQuerySchema.safeExtend({

@@ -45,8 +45,6 @@ async function listEntries(
 ): Promise<MealHistoryEntry[]> {
   const orders = await selectOrdersOfEmployee(db, scope, employeeId)
     .innerJoin("teams", "teams.id", "orders.teamId")
-    .innerJoin("fronts", "fronts.id", "orders.frontId")
-    .innerJoin("suppliers", "suppliers.id", "orders.supplierId")
     .select([
       "orderPeople.orderId",
       "orderPeople.teamId as ownTeamId",
@@ -56,8 +54,6 @@ async function listEntries(
       "orders.status",
       "orders.teamId",
       "teams.name as teamName",
-      "fronts.name as frontName",
-      "suppliers.name as supplierName",
       "orders.coffeeQty",
       "orders.lunchQty",
       "orders.dinnerQty",

@@ -1,8 +1,6 @@
 import { idParamsSchema } from "@matula/domain/api/parameters"
-import {
-  mealHistoryQuerySchema,
-  mealHistorySchema,
-} from "@matula/domain/mealHistory/schemas"
+import { periodQuerySchema } from "@matula/domain/api/periodQuerySchema"
+import { mealHistorySchema } from "@matula/domain/mealHistory/schemas"
 
 import type { ApiServer, ServerContext } from "../context"
 import { getMealHistory } from "./getMealHistory"
@@ -17,7 +15,7 @@ export function registerMealHistoryRoutes(
       config: { permission: "readReports" },
       schema: {
         params: idParamsSchema,
-        querystring: mealHistoryQuerySchema,
+        querystring: periodQuerySchema,
         response: { 200: mealHistorySchema },
       },
     },

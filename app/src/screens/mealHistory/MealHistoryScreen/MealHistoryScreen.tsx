@@ -1,4 +1,4 @@
-import { mealHistoryQuerySchema } from "@matula/domain/mealHistory/schemas"
+import { periodQuerySchema } from "@matula/domain/api/periodQuerySchema"
 import { getMonthPeriod, type Period } from "@matula/domain/time/calendar"
 import {
   CommonActions,
@@ -30,7 +30,7 @@ export function MealHistoryScreen({
   const { today } = useClock()
   const navigation = useNavigation()
   const period =
-    mealHistoryQuerySchema.safeParse(params).data ?? getMonthPeriod(today)
+    periodQuerySchema.safeParse(params).data ?? getMonthPeriod(today)
   const query = useGetMealHistoryQuery({
     employeeId: params.employeeId,
     ...period,
