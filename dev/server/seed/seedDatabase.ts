@@ -2,7 +2,9 @@ import { addCalendarDays, listPeriodDates } from "@matula/domain/time/calendar"
 import { getToday } from "@matula/domain/time/localTime"
 
 import type { Database } from "../../../server/src/database/createDatabase"
+import { testLogins } from "../../testLogins"
 import { raiseLunchPrice } from "./raiseLunchPrice"
+import { seedAdminChanges } from "./seedAdminChanges"
 import { seedCompanies } from "./seedCompanies"
 import { seedOrders } from "./seedOrders"
 import { seedRatings } from "./seedRatings"
@@ -23,6 +25,9 @@ export async function seedDatabase(db: Database, now: Date): Promise<void> {
     for (const company of companies) {
       for (const team of company.teams) {
         await seedOrders(db, team, serviceDate, now)
+      }
+      if (company.admin.user.email === testLogins.admin.email) {
+        await seedAdminChanges(db, company, serviceDate, today)
       }
       if (serviceDate === priceChangeDate) {
         await raiseLunchPrice(
