@@ -12,6 +12,7 @@ import {
 } from "../../../server/src/media/encodePhoto"
 import { insertPhoto } from "../../../server/src/media/insertPhoto"
 import { createRating } from "../../../server/src/ratings/createRating"
+import { testLogins } from "../../testLogins"
 import { drawMealPhoto } from "./drawMealPhoto"
 import { generateChance, generateInteger } from "./random"
 import type { SeededCompany, SeededTeam } from "./seedCompanies"
@@ -74,7 +75,9 @@ async function seedTeamRatings(
     .orderBy("orders.orderNumber")
     .execute()
 
-  for (const pickup of pickups) {
+  // The test login always has orders to rate.
+  const isTestLogin = supervisor.user.email === testLogins.supervisor.email
+  for (const pickup of isTestLogin ? pickups.slice(0, -3) : pickups) {
     const ratedAt = addMinutes(pickup.at, generateInteger(40, 150))
     if (ratedAt > now || !generateChance(70)) {
       continue
