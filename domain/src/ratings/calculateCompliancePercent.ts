@@ -1,7 +1,8 @@
-/** Rounds down, so that 100% means that every rating was compliant. */
+/** A whole percentage that is 100 only when every rating was compliant. */
 export function calculateCompliancePercent(
   compliantCount: number,
   ratingCount: number
 ): number {
-  return Math.floor((compliantCount * 100) / ratingCount)
+  const percent = Math.round((compliantCount * 100) / ratingCount)
+  return compliantCount < ratingCount ? Math.min(percent, 99) : percent
 }

@@ -4,7 +4,7 @@ import { calculateCompliancePercent } from "../calculateCompliancePercent"
 
 it.each([
   [0, 4, 0],
-  [29, 100, 29],
+  [2, 3, 67],
   [299, 300, 99],
   [300, 300, 100],
 ])(
