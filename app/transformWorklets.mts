@@ -2,8 +2,8 @@ import { transformAsync } from "@babel/core"
 import type { Rolldown } from "vite"
 
 /**
- * Runs the Babel plugin of Worklets on the photo viewer. Its Reanimated hooks
- * have no dependency arrays, so without the plugin they never update.
+ * Runs the Babel plugin of Worklets on the photo viewer. In a browser, a
+ * Reanimated hook needs that plugin or a dependency array in order to update.
  */
 export function transformWorklets(): Rolldown.Plugin {
   return {

@@ -61,9 +61,9 @@ export const ratings = {
     alreadyRated: "Este pedido já tinha sido avaliado",
     restored: "Sua avaliação foi recuperada. Confira as fotos.",
     unsentPhotos_one:
-      "Falta enviar 1 foto. Tente novamente, ou remova a foto para enviar a avaliação sem ela.",
+      "Avaliação não enviada: 1 foto falhou. O rascunho continua guardado.",
     unsentPhotos_other:
-      "Falta enviar {{count}} fotos. Tente novamente, ou remova as fotos para enviar a avaliação sem elas.",
+      "Avaliação não enviada: {{count}} fotos falharam. O rascunho continua guardado.",
     unconfirmed:
       "Não foi possível confirmar o envio. A avaliação continua guardada neste aparelho.",
   },
@@ -91,9 +91,9 @@ export const ratings = {
   camera: {
     denied: "O Matula está sem permissão para usar a câmera.",
     unavailable: "A câmera não está disponível neste aparelho.",
-    useGallery: "Escolher da galeria",
+    useGallery: "Usar a galeria",
     openGallery: "Abrir a galeria",
-    openSettings: "Abrir configurações",
+    openSettings: "Configurações",
     close: "Fechar a câmera",
     shutter: "Tirar foto",
     turnFlashOn: "Ligar o flash",
@@ -108,6 +108,8 @@ export const ratings = {
     next: "Próxima foto",
     zoomIn: "Ampliar",
     zoomOut: "Reduzir",
+    openFailed:
+      "Não foi possível abrir a foto. Confira o endereço e a conexão, e recarregue a página.",
     loadFailed: "Não foi possível carregar a foto.",
   },
 } as const

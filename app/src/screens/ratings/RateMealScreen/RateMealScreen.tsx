@@ -35,7 +35,8 @@ export function RateMealScreen({
         loadedOrder &&
         joinDetails(
           t("orders.detailTitle", { orderNumber: loadedOrder.orderNumber }),
-          answerCount > 0 && t("ratings.form.progress", { answerCount, total })
+          !loadedOrder.hasRating &&
+            t("ratings.form.progress", { answerCount, total })
         )
       }
     >

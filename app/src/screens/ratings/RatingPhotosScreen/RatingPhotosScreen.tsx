@@ -1,35 +1,53 @@
 import type { StaticScreenProps } from "@react-navigation/native"
+import { Notice } from "components/feedback/Notice"
 import { QueryContent } from "components/feedback/QueryContent"
 import { ScrollBody } from "components/layout/ScrollBody"
 import { StackScreen } from "components/layout/StackScreen"
-import { RatingCard } from "components/ratings/RatingCard"
-import type { ReactElement } from "react"
+import { lazy, type ReactElement, Suspense } from "react"
+import { ErrorBoundary } from "react-error-boundary"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import { useGetRatingQuery } from "services/api/ratings"
 
-import { PhotoViewer } from "./components/PhotoViewer"
+import { PhotoSpinner } from "./components/PhotoSpinner"
+import { styles } from "./styles"
+
+// Keeps the viewer library out of the first web load.
+const PhotoViewer = lazy(async () => ({
+  default: (await import("./components/PhotoViewer")).PhotoViewer,
+}))
 
 export function RatingPhotosScreen({
   route: { params },
 }: StaticScreenProps<{ orderId: string; mediaId: string }>): ReactElement {
   const { t } = useTranslation()
   const query = useGetRatingQuery(params.orderId)
-  const photos = query.currentData?.photos ?? []
-  const index = photos.findIndex(({ mediaId }) => mediaId === params.mediaId)
+  const rating = query.currentData
+  const photoIndex = (rating?.photos ?? []).findIndex(
+    ({ mediaId }) => mediaId === params.mediaId
+  )
 
-  if (query.currentData && index >= 0) {
-    return <PhotoViewer rating={query.currentData} initialIndex={index} />
-  }
-  // Opened by URL: the rating is loading, was refused, or lacks that photo.
-  return (
+  const fallback = (
     <StackScreen title={t("ratings.viewer.title")}>
       <QueryContent query={query}>
-        {(rating) => (
+        {() => (
           <ScrollBody>
-            <RatingCard rating={rating} />
+            <Notice tone="error" message={t("ratings.viewer.openFailed")} />
           </ScrollBody>
         )}
       </QueryContent>
     </StackScreen>
+  )
+  if (!rating || photoIndex < 0) {
+    return fallback
+  }
+  return (
+    <ErrorBoundary fallback={fallback}>
+      <View role="main" style={[styles.screen, styles.backdrop]}>
+        <Suspense fallback={<PhotoSpinner />}>
+          <PhotoViewer rating={rating} initialIndex={photoIndex} />
+        </Suspense>
+      </View>
+    </ErrorBoundary>
   )
 }

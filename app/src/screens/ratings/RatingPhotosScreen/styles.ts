@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native"
 import { colors, radii, sizes, spacing } from "styles/tokens"
 
 export const styles = StyleSheet.create({
+  screen: { flex: 1, justifyContent: "center" },
   backdrop: { backgroundColor: colors.text },
   bar: {
     position: "absolute",

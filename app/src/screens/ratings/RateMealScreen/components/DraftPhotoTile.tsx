@@ -4,7 +4,6 @@ import { ProgressBar } from "components/display/ProgressBar"
 import { Tag } from "components/display/Tag"
 import { PhotoThumbnail } from "components/ratings/PhotoThumbnail"
 import Check from "lucide-react-native/icons/check"
-import RotateCw from "lucide-react-native/icons/rotate-cw"
 import X from "lucide-react-native/icons/x"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
@@ -48,7 +47,7 @@ export function DraftPhotoTile({
           onPress={() => dispatch(queueUploads(orderId, [photo]))}
           style={[styles.tileOverlay, styles.retryOverlay]}
         >
-          <Tag tone="error" icon={RotateCw} label={t("ratings.photos.retry")} />
+          <Tag tone="error" label={t("ratings.photos.retry")} />
         </Touchable>
       )}
       {photo.mediaId !== null && (

@@ -3,10 +3,10 @@ import { Notice } from "components/feedback/Notice"
 import { useServerOrigin } from "hooks/useServerOrigin"
 import { type ReactElement, useCallback, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { ActivityIndicator, Image, StyleSheet, View } from "react-native"
-import { colors } from "styles/tokens"
+import { Image, StyleSheet, View } from "react-native"
 
 import { styles } from "../styles"
+import { PhotoSpinner } from "./PhotoSpinner"
 
 type FullPhotoProps = {
   photo: Photo
@@ -39,13 +39,7 @@ export function FullPhoto({ photo, number }: FullPhotoProps): ReactElement {
   }
   return (
     <>
-      {status === "loading" && (
-        <ActivityIndicator
-          aria-label={t("common.loading")}
-          size="large"
-          color={colors.onPrimary}
-        />
-      )}
+      {status === "loading" && <PhotoSpinner />}
       <Image
         accessible
         aria-label={t("ratings.photos.label", { number })}

@@ -46,7 +46,7 @@ export function PhotoViewer({
   const { currentIndex } = useGestureViewerState(viewerId)
 
   return (
-    <View role="main" style={[layout.fill, styles.backdrop]}>
+    <View style={layout.fill}>
       {isFocused && <StatusBar barStyle="light-content" />}
       <GestureViewer
         id={viewerId}
