@@ -71,6 +71,7 @@ export const imports = {
     notice_one: "Criar a equipe que falta",
     notice_other: "Criar as {{count, number}} equipes que faltam",
     title: "Criar equipes",
+    selectAll: "Marcar todas",
     create_zero: "Marque as equipes",
     create_one: "Criar 1 equipe",
     create_other: "Criar {{count, number}} equipes",
@@ -110,12 +111,12 @@ export const imports = {
     missing_columns_other:
       "Faltam as colunas {{columnNames}}. Escreva esses títulos em uma linha acima dos dados.",
     repeated_column:
-      "As colunas {{columnLetters}} têm o mesmo título, “{{columnName}}”. Deixe esse título só na coluna certa.",
+      "Na aba {{sheetName}}, as colunas {{columnLetters}} têm o mesmo título, “{{columnName}}”. Deixe esse título só na coluna certa.",
     several_sheets:
       "Mais de uma aba tem funcionários. Qual você quer importar?",
     date_cell:
-      "A célula {{cellAddress}} tem uma data no lugar da matrícula ou da equipe. Formate-a como Texto e digite o valor de novo.",
+      "Na aba {{sheetName}}, a célula {{cellAddress}} tem uma data no lugar da matrícula ou da equipe. Formate-a como Texto e digite o valor de novo.",
     inexact_number:
-      "A célula {{cellAddress}} tem um número decimal ou longo demais, que pode ter perdido dígitos. Formate-a como Texto e digite o valor de novo.",
+      "Na aba {{sheetName}}, a célula {{cellAddress}} tem um número decimal ou longo demais, que pode ter perdido dígitos. Formate-a como Texto e digite o valor de novo.",
   },
 } as const

@@ -2,7 +2,7 @@ import { normalizeText } from "@matula/domain/text/normalizeText"
 import { SSF } from "xlsx"
 
 import type { Cell } from "./readVisibleSheets"
-import { WorkbookError } from "./WorkbookError"
+import { type CellLocation, WorkbookError } from "./WorkbookError"
 
 /** What exports write for a missing value: "#N/D", "#REF!", "NULL", "-". */
 const PLACEHOLDER_PATTERN = /^(#?n\/[ad]|#\S+[!?]|null|nan|[-–—]+)$/i
@@ -19,15 +19,16 @@ export function readText(cell: Cell | undefined): string {
 }
 
 /** Keeps the zeros and the mask that the cell displays, and no other formatting. */
-function formatIdentifier({ v: value, w: displayedText = "" }: Cell): string {
+function formatIdentifier(cell: Cell): string {
+  const displayedText = cell.w ?? ""
   const displayedDigits = displayedText.replace(/\D/g, "")
-  if (Number(displayedDigits) === value) {
+  if (Number(displayedDigits) === cell.v) {
     return MASKED_NUMBER_PATTERN.test(displayedText)
       ? displayedText
       : displayedDigits
   }
-  const leadingZeros = displayedDigits.match(/^0+(?=[1-9])/)?.[0] ?? ""
-  return `${leadingZeros}${value}`
+  const minLength = String(cell.z).match(/^0+/)?.[0].length ?? 0
+  return String(cell.v).padStart(minLength, "0")
 }
 
 /** Reads a registration or a team name, either of which may be a number. */
@@ -48,16 +49,16 @@ export function readRegistration(cell: Cell | undefined): string {
 /** Refuses an identifier that the spreadsheet program has converted with loss. */
 export function requireIntactIdentifier(
   cell: Cell | undefined,
-  cellAddress: string
+  location: CellLocation
 ): void {
   if (cell?.t === "n" && SSF.is_date(cell.z ?? "")) {
-    throw new WorkbookError({ code: "date_cell", cellAddress })
+    throw new WorkbookError({ code: "date_cell", ...location })
   }
   const isInexact =
     cell?.t === "n"
       ? !Number.isInteger(cell.v) || Number(cell.v) > MAX_EXACT_NUMBER
       : EXPONENT_PATTERN.test(readText(cell))
   if (isInexact) {
-    throw new WorkbookError({ code: "inexact_number", cellAddress })
+    throw new WorkbookError({ code: "inexact_number", ...location })
   }
 }

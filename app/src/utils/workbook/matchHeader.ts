@@ -32,13 +32,18 @@ function findPreferredHeader(
 }
 
 /** Payroll exports repeat "Nome" for the company or the job, so neither is assumed. */
-function getColumnIndex(keys: string[], header: KnownHeader): number {
+function getColumnIndex(
+  keys: string[],
+  header: KnownHeader,
+  sheetName: string
+): number {
   const columnLetters = keys.flatMap((key, index) =>
     key === header.key ? utils.encode_col(index) : []
   )
   if (columnLetters.length > 1) {
     throw new WorkbookError({
       code: "repeated_column",
+      sheetName,
       columnName: header.name,
       columnLetters,
     })
@@ -47,7 +52,10 @@ function getColumnIndex(keys: string[], header: KnownHeader): number {
 }
 
 /** Returns null unless `cells` has a header for every field. */
-export function matchHeader(cells: (Cell | undefined)[]): ColumnIndexes | null {
+export function matchHeader(
+  cells: (Cell | undefined)[],
+  sheetName: string
+): ColumnIndexes | null {
   const keys = listHeaderKeys(cells)
   const [registration, fullName, teamName] = FIELDS.map((field) =>
     findPreferredHeader(keys, field)
@@ -56,9 +64,9 @@ export function matchHeader(cells: (Cell | undefined)[]): ColumnIndexes | null {
     return null
   }
   return {
-    registration: getColumnIndex(keys, registration),
-    fullName: getColumnIndex(keys, fullName),
-    teamName: getColumnIndex(keys, teamName),
+    registration: getColumnIndex(keys, registration, sheetName),
+    fullName: getColumnIndex(keys, fullName, sheetName),
+    teamName: getColumnIndex(keys, teamName, sheetName),
   }
 }
 

@@ -11,6 +11,7 @@ import { type ColumnIndexes, matchHeader } from "./matchHeader"
 import type { Cell, Sheet } from "./readVisibleSheets"
 
 type TableRow = {
+  sheetName: string
   cells: (Cell | undefined)[]
   rowIndex: number
   columns: ColumnIndexes
@@ -59,7 +60,7 @@ function hasOwnValue({ cells, rowIndex, columns }: TableRow): boolean {
 
 /** Keeps an incomplete row, so that the preview rejects it with the reason. */
 function readEmployeeRow(tableRow: TableRow): ImportRow | null {
-  const { cells, rowIndex, columns } = tableRow
+  const { sheetName, cells, rowIndex, columns } = tableRow
   const row = {
     rowNumber: rowIndex + 1,
     registration: readRegistration(cells[columns.registration]),
@@ -71,10 +72,8 @@ function readEmployeeRow(tableRow: TableRow): ImportRow | null {
   }
   if (row.fullName) {
     for (const index of [columns.registration, columns.teamName]) {
-      requireIntactIdentifier(
-        cells[index],
-        utils.encode_cell({ r: rowIndex, c: index })
-      )
+      const cellAddress = utils.encode_cell({ r: rowIndex, c: index })
+      requireIntactIdentifier(cells[index], { sheetName, cellAddress })
     }
   }
   return row
@@ -82,6 +81,7 @@ function readEmployeeRow(tableRow: TableRow): ImportRow | null {
 
 /** Returns null when the sheet has no header row. */
 export function readEmployeeTable(sheet: Sheet): ImportRow[] | null {
+  const sheetName = sheet.name
   const rows: ImportRow[] = []
   let columns: ColumnIndexes | null = null
 
@@ -90,12 +90,13 @@ export function readEmployeeTable(sheet: Sheet): ImportRow[] | null {
     // data rows the cost of being compared with the known headers.
     const isDataRow =
       columns && /\d/.test(String(cells[columns.registration]?.v))
-    const header = isDataRow ? null : matchHeader(cells)
+    const header = isDataRow ? null : matchHeader(cells, sheetName)
     if (header) {
       columns = header
       return
     }
-    const row = columns && readEmployeeRow({ cells, rowIndex, columns })
+    const row =
+      columns && readEmployeeRow({ sheetName, cells, rowIndex, columns })
     if (row) {
       rows.push(row)
     }

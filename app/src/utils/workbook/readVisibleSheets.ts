@@ -1,5 +1,12 @@
 import PizZip from "pizzip"
-import { type CellObject, type Range, read, type WorkBook } from "xlsx"
+import {
+  type CellObject,
+  type Range,
+  read,
+  set_cptable,
+  type WorkBook,
+} from "xlsx"
+import * as codePages from "xlsx/dist/cpexcel.full"
 
 import { requireImportableSize } from "./requireImportableSize"
 import { WorkbookError } from "./WorkbookError"
@@ -25,6 +32,9 @@ const XLS_SIGNATURES = [
 // The library's errors have no codes.
 const ENCRYPTION_PATTERN = /password|ODS Encryption/i
 const OTHER_DOCUMENT_PATTERN = /find workbook|Unsupported ZIP file/i
+
+// An .xls from before Excel 97 stores its text in a Windows code page.
+set_cptable(codePages)
 
 function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
   return signature.every((byte, index) => bytes[index] === byte)

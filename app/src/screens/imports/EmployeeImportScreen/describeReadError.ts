@@ -18,14 +18,12 @@ export function describeReadError(error: unknown): string {
       })
     case "repeated_column":
       return t("imports.problems.repeated_column", {
-        columnName: problem.columnName,
+        ...problem,
         columnLetters: formatList(problem.columnLetters),
       })
     case "date_cell":
     case "inexact_number":
-      return t(`imports.problems.${problem.code}`, {
-        cellAddress: problem.cellAddress,
-      })
+      return t(`imports.problems.${problem.code}`, { ...problem })
     default:
       return t(`imports.problems.${problem.code}`, importLimits)
   }
