@@ -82,7 +82,7 @@ export function checkSpelling(
   }
   return {
     code: "similar_registration",
-    message: `A matrícula ${row.registration} já está cadastrada como ${employee.registration}, de ${employee.fullName}. Escreva-a como no cadastro.`,
+    message: `A matrícula ${row.registration} já está cadastrada como ${employee.registration}, de ${employee.fullName}. Se for a mesma pessoa, use ${employee.registration}.`,
   }
 }
 

@@ -83,7 +83,7 @@ it("rejects 412 when the company has 00412, naming both", async () => {
   ])
 
   expect(response.json().errors[0].message).toBe(
-    "A matrícula 412 já está cadastrada como 00412, de Adriana Conceição Lima. Escreva-a como no cadastro."
+    "A matrícula 412 já está cadastrada como 00412, de Adriana Conceição Lima. Se for a mesma pessoa, use 00412."
   )
   expect(await listEmployees(company, "searchText=412")).toHaveLength(1)
 })
