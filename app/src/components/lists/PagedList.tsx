@@ -16,7 +16,7 @@ type PagedListProps<Item> = Omit<ListProps<Item>, "data" | "renderItem"> & {
   query: PagedQueryState<Item>
   /** `previousItem` lets a row start a section, such as a new date. */
   renderItem: (item: Item, previousItem: Item | undefined) => ReactElement
-  emptyState: ReactElement
+  emptyState: ReactElement | null
 }
 
 /** A `List` that loads the next page at its end, with every query state. */

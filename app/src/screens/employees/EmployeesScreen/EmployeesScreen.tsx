@@ -1,9 +1,11 @@
 import { TabScreen } from "components/layout/TabScreen"
 import { PagedList } from "components/lists/PagedList"
 import { SetupChecklist } from "components/organization/SetupChecklist"
+import { useSelectedCompany } from "hooks/useSelectedCompany"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useListEmployeesInfiniteQuery } from "services/api/employees"
+import { useGetSetupQuery } from "services/api/setup"
 
 import { AddFooter } from "./components/AddFooter"
 import { EmployeeRow } from "./components/EmployeeRow"
@@ -23,6 +25,9 @@ export function EmployeesScreen(): ReactElement {
   const query = useListEmployeesInfiniteQuery(filters)
   const pages = query.currentData?.pages ?? []
   const isEmpty = pages[0]?.items.length === 0
+  const { currentData: setup } = useGetSetupQuery(useSelectedCompany().id)
+  // Without employees the checklist is incomplete, and says what to do next.
+  const isNewCompany = isEmpty && !isFiltered && setup !== undefined
 
   return (
     <TabScreen title={t("employees.title")}>
@@ -44,7 +49,12 @@ export function EmployeesScreen(): ReactElement {
           </>
         }
         emptyState={
-          <NoEmployees isFiltered={isFiltered} onClearFilters={clearFilters} />
+          isNewCompany ? null : (
+            <NoEmployees
+              isFiltered={isFiltered}
+              onClearFilters={clearFilters}
+            />
+          )
         }
         renderItem={(employee) => (
           <EmployeeRow
@@ -57,7 +67,7 @@ export function EmployeesScreen(): ReactElement {
       {selectedIds ? (
         <MoveFooter selectedIds={selectedIds} onEnd={selection.endSelection} />
       ) : (
-        <AddFooter />
+        <AddFooter isNewCompany={isNewCompany} />
       )}
     </TabScreen>
   )

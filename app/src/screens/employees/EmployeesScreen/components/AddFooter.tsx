@@ -2,23 +2,24 @@ import { useNavigation } from "@react-navigation/native"
 import { Button } from "components/controls/Button"
 import { Footer } from "components/layout/Footer"
 import { useIsKeyboardVisible } from "hooks/useIsKeyboardVisible"
-import { useSelectedCompany } from "hooks/useSelectedCompany"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { useGetSetupQuery } from "services/api/setup"
 
 import { styles } from "../styles"
 
-/**
- * Hidden while the keyboard is open, to leave room for the search results, and
- * while the setup checklist leads to the first employees.
- */
-export function AddFooter(): ReactElement | null {
+type AddFooterProps = {
+  /** The setup checklist has the main action, so only the import is offered. */
+  isNewCompany: boolean
+}
+
+/** Hidden while the keyboard is open, to leave room for the search results. */
+export function AddFooter({
+  isNewCompany,
+}: AddFooterProps): ReactElement | null {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { currentData: setup } = useGetSetupQuery(useSelectedCompany().id)
-  if (useIsKeyboardVisible() || setup?.missingSteps.includes("employees")) {
+  if (useIsKeyboardVisible()) {
     return null
   }
   return (
@@ -27,16 +28,22 @@ export function AddFooter(): ReactElement | null {
         <View style={styles.footerButton}>
           <Button
             variant="secondary"
-            label={t("employees.import")}
+            label={
+              isNewCompany
+                ? t("employees.startWithImport")
+                : t("employees.import")
+            }
             onPress={() => navigation.navigate("EmployeeImport")}
           />
         </View>
-        <View style={styles.footerButton}>
-          <Button
-            label={t("employees.add")}
-            onPress={() => navigation.navigate("EmployeeForm")}
-          />
-        </View>
+        {!isNewCompany && (
+          <View style={styles.footerButton}>
+            <Button
+              label={t("employees.add")}
+              onPress={() => navigation.navigate("EmployeeForm")}
+            />
+          </View>
+        )}
       </View>
     </Footer>
   )

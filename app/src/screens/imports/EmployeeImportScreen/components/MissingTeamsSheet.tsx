@@ -2,11 +2,13 @@ import { formatCount } from "@matula/domain/format/counts"
 import type { Front } from "@matula/domain/fronts/schemas"
 import type { MissingTeam } from "@matula/domain/imports/teamNames"
 import { Button } from "components/controls/Button"
+import { TextButton } from "components/controls/TextButton"
 import { RequestErrorNotice } from "components/feedback/RequestErrorNotice"
 import { showSuccessToast } from "components/feedback/toasts"
 import { SelectField } from "components/forms/SelectField"
 import { OptionListSheet } from "components/sheets/OptionListSheet"
 import xor from "lodash/xor"
+import ListChecks from "lucide-react-native/icons/list-checks"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { useCreateTeamMutation } from "services/api/teams"
@@ -67,6 +69,14 @@ export function MissingTeamsSheet({
 
   const footer = (
     <>
+      {missingTeams.length > 1 && (
+        <TextButton
+          icon={ListChecks}
+          label={t("imports.missingTeams.selectAll")}
+          isDisabled={names.length === missingTeams.length}
+          onPress={() => setNames(missingTeams.map((team) => team.name))}
+        />
+      )}
       <SelectField
         label={t("common.front")}
         options={fronts.map(({ id, name }) => ({ value: id, label: name }))}
