@@ -5,11 +5,12 @@ import { Button } from "components/controls/Button"
 import { EmptyState } from "components/feedback/EmptyState"
 import { QueryContent } from "components/feedback/QueryContent"
 import { StackScreen } from "components/layout/StackScreen"
-import { useCompanyTeams } from "hooks/useCompanyTeams"
+import { useSelectedCompany } from "hooks/useSelectedCompany"
 import Network from "lucide-react-native/icons/network"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useGetEmployeeQuery } from "services/api/employees"
+import { useListTeamsQuery } from "services/api/teams"
 
 import { EmployeeForm } from "./components/EmployeeForm"
 
@@ -22,17 +23,14 @@ export function EmployeeFormScreen({
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { employeeId, teamId } = route.params ?? {}
-  const teamsQuery = useCompanyTeams()
+  const selectedCompanyId = useSelectedCompany().id
   const employeeQuery = useGetEmployeeQuery(employeeId ?? skipToken)
+  // An employee opened by URL may belong to a company that is not selected.
+  const companyId = employeeQuery.currentData?.companyId ?? selectedCompanyId
+  const teamsQuery = useListTeamsQuery({ companyId: [companyId] })
+  const loadedTeams = teamsQuery.currentData
 
-  function renderForm(teams: Team[]): ReactElement {
-    if (employeeId) {
-      return (
-        <QueryContent query={employeeQuery}>
-          {(employee) => <EmployeeForm teams={teams} employee={employee} />}
-        </QueryContent>
-      )
-    }
+  function renderNewForm(teams: Team[]): ReactElement {
     if (teams.some((team) => team.active)) {
       return <EmployeeForm teams={teams} initialTeamId={teamId} />
     }
@@ -58,7 +56,15 @@ export function EmployeeFormScreen({
           : t("employees.form.newTitle")
       }
     >
-      <QueryContent query={teamsQuery}>{renderForm}</QueryContent>
+      {employeeId && loadedTeams ? (
+        <QueryContent query={employeeQuery}>
+          {(employee) => (
+            <EmployeeForm teams={loadedTeams} employee={employee} />
+          )}
+        </QueryContent>
+      ) : (
+        <QueryContent query={teamsQuery}>{renderNewForm}</QueryContent>
+      )}
     </StackScreen>
   )
 }

@@ -3,6 +3,7 @@ import {
   type Employee,
   type EmployeeFields,
   employeeFieldsSchema,
+  type EmployeeUpdate,
 } from "@matula/domain/employees/schemas"
 import type { Team } from "@matula/domain/teams/schemas"
 import { useNavigation } from "@react-navigation/native"
@@ -22,6 +23,8 @@ import {
   useCreateEmployeeMutation,
   useUpdateEmployeeMutation,
 } from "services/api/employees"
+import { updateCachedEmployee } from "services/api/updateCachedEmployee"
+import { useAppDispatch } from "store/hooks"
 
 import { toTeamOption } from "../../toTeamOption"
 
@@ -39,6 +42,7 @@ export function EmployeeForm({
 }: EmployeeFormProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const dispatch = useAppDispatch()
   const companyId = useSelectedCompany().id
   const [createEmployee] = useCreateEmployeeMutation()
   const [updateEmployee] = useUpdateEmployeeMutation()
@@ -60,9 +64,17 @@ export function EmployeeForm({
   const teamId = useWatch({ control: form.control, name: "teamId" })
   const isMoving = employee !== undefined && teamId !== employee.teamId
 
-  function saveEmployee(fields: EmployeeFields): Promise<Employee> {
+  async function saveChanges(
+    { id }: Employee,
+    changes: EmployeeUpdate
+  ): Promise<void> {
+    const savedEmployee = await updateEmployee({ id, ...changes }).unwrap()
+    dispatch(updateCachedEmployee(savedEmployee))
+  }
+
+  function saveEmployee(fields: EmployeeFields): Promise<unknown> {
     return employee
-      ? updateEmployee({ id: employee.id, ...fields }).unwrap()
+      ? saveChanges(employee, fields)
       : createEmployee({ companyId, ...fields }).unwrap()
   }
 
@@ -82,9 +94,7 @@ export function EmployeeForm({
       {employee?.active === false && (
         <InactiveNotice
           kind="employee"
-          onReactivate={() =>
-            updateEmployee({ id: employee.id, teamId, active: true }).unwrap()
-          }
+          onReactivate={() => saveChanges(employee, { teamId, active: true })}
         />
       )}
       <FormTextField
@@ -127,9 +137,7 @@ export function EmployeeForm({
         <DeactivateButton
           kind="employee"
           name={employee.fullName}
-          onDeactivate={() =>
-            updateEmployee({ id: employee.id, active: false }).unwrap()
-          }
+          onDeactivate={() => saveChanges(employee, { active: false })}
         />
       )}
     </Form>
