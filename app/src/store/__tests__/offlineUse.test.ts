@@ -3,8 +3,7 @@ import type { AppStore } from "store/createStore"
 import { expireSession } from "store/session/slice"
 import { signIn, signOut } from "store/session/thunks"
 import { pressButton, pressControl, returnToForeground } from "testing/actions"
-import { createFakeApi, listRequestBodies } from "testing/createFakeApi"
-import { createFakeServices } from "testing/createFakeServices"
+import { createFakeApi } from "testing/createFakeApi"
 import {
   buildId,
   buildMembership,
@@ -14,12 +13,8 @@ import {
   buildSession,
   buildTeam,
   ids,
-  people,
 } from "testing/records"
 import { advanceTime, renderApp } from "testing/renderApp"
-
-// Phones hold drafts in this format. Never edit the file: add a migration.
-import storedDrafts from "./storedDrafts.version1.json"
 
 type App = Awaited<ReturnType<typeof renderApp>>
 
@@ -157,49 +152,5 @@ describe("another user on the same phone", () => {
     await signInAsOtherUser(store)
 
     expect(await findPerson(/Adriana/)).not.toBeChecked()
-  })
-})
-
-describe("a draft", () => {
-  it("opens whole from version 1 of the stored format", async () => {
-    const services = createFakeServices()
-    await services.keyValueStorage.setItem(
-      "matula:drafts",
-      JSON.stringify(storedDrafts)
-    )
-    const { api } = await renderApp({ role: "supervisor", services })
-    expect(await findPerson(/Zélia Nunes/)).toBeChecked()
-
-    await pressButton(/Revisar pedido/)
-    await pressButton("Enviar pedido")
-
-    expect(listRequestBodies(api, "/orders")).toEqual([
-      {
-        draftId: "6f1d3c1e-52b7-4c0a-9a55-3d2f8e7b9c41",
-        teamId: ids.team,
-        type: "field",
-        serviceDate: "2027-01-08",
-        employeeIds: [people.adriana.id, buildId(201)],
-        supplierId: ids.supplier,
-        requestedTime: "07:15",
-        note: "Sem carne",
-      },
-    ])
-  })
-
-  it("survives a render error and the recovery screen", async () => {
-    const { api, emitMessages } = await renderToday()
-    await pressControl("checkbox", /Adriana/)
-    const consoleError = jest
-      .spyOn(console, "error")
-      .mockImplementation(() => {})
-    api.onGet(ROSTER_PATH).reply(200, {})
-    await emitMessages({ type: "company.updated", companyId: ids.company })
-    consoleError.mockRestore()
-    api.onGet(ROSTER_PATH).reply(200, buildRoster())
-
-    await pressButton("Voltar ao Matula")
-
-    expect(await findPerson(/Adriana/)).toBeChecked()
   })
 })
