@@ -6,6 +6,7 @@ import {
   type UnknownAction,
 } from "@reduxjs/toolkit"
 import type { PlatformServices } from "platform/PlatformServices"
+import { AppState } from "react-native"
 import { persistStore } from "redux-persist"
 import { api } from "services/api/api"
 import type { HttpClient } from "services/http/HttpClient"
@@ -42,7 +43,9 @@ export function createStore(services: ThunkServices): {
       }).concat(retainOfflineQueries, api.middleware),
   })
   const rehydration = new Promise<void>((resolve) => {
-    persistStore(store, null, resolve)
+    const persistor = persistStore(store, null, resolve)
+    // Writes wait for timers, which pause in the background.
+    AppState.addEventListener("change", () => void persistor.flush())
   })
   return { store, rehydration }
 }

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native"
 import type { NotificationTarget } from "platform/Notifications"
-import { AppState, DeviceEventEmitter, Modal } from "react-native"
+import { DeviceEventEmitter, Modal } from "react-native"
 
 import type { FakeServices } from "./createFakeServices"
 import { advanceTime } from "./renderApp"
+import { emitAppState } from "./startRuntime"
 
 export async function pressControl(role: string, name: string | RegExp) {
   fireEvent.press(await screen.findByRole(role, { name }))
@@ -29,10 +30,7 @@ export async function pressNotification(
 }
 
 export async function returnToForeground() {
-  const subscriptions = [...jest.mocked(AppState.addEventListener).mock.calls]
-  await act(async () =>
-    subscriptions.forEach(([, listener]) => listener("active"))
-  )
+  await act(async () => emitAppState("active"))
   await advanceTime(100)
 }
 

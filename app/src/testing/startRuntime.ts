@@ -1,7 +1,7 @@
 import type { Role } from "@matula/domain/access/roles"
 import type { SessionMembership } from "@matula/domain/auth/schemas"
 import { createRuntime } from "createRuntime"
-import { AppState } from "react-native"
+import { AppState, type AppStateStatus } from "react-native"
 import type { PushGateway } from "services/events/PushGateway"
 import { signIn } from "store/session/thunks"
 
@@ -42,4 +42,9 @@ export async function startRuntime(
     await runtime.store.dispatch(signIn({ ...session, token: "session-token" }))
   }
   return { runtime, store: runtime.store, api, services }
+}
+
+export function emitAppState(appState: AppStateStatus) {
+  const subscriptions = [...jest.mocked(AppState.addEventListener).mock.calls]
+  subscriptions.forEach(([, listener]) => listener(appState))
 }

@@ -5,7 +5,7 @@ import type { AppStore } from "store/createStore"
 import { expireSession } from "store/session/slice"
 import type { FakeServices } from "testing/createFakeServices"
 import { buildId, buildOrder, buildPage, ids } from "testing/records"
-import { startRuntime } from "testing/startRuntime"
+import { emitAppState, startRuntime } from "testing/startRuntime"
 
 import { FakePushGateway } from "../../../../dev/app/FakePushGateway"
 
@@ -107,6 +107,15 @@ it("does not store search results", async () => {
   await store.dispatch(listOrders.initiate({ searchText: "João" }))
 
   expect(await listRestoredEntries(services)).toEqual([])
+})
+
+it("is written at once when the app leaves the foreground", async () => {
+  const { store, services } = await startSignedIn()
+  await loadOrders(store, 1)
+
+  emitAppState("background")
+
+  expect(await services.keyValueStorage.getItem(CACHE_KEY)).toContain("Adriana")
 })
 
 it("discards a cache of another version", async () => {
