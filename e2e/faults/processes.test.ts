@@ -1,3 +1,4 @@
+import { toLocalDateTime } from "@matula/domain/time/localTime"
 import { sql } from "kysely"
 import { expect, onTestFinished, vi } from "vitest"
 
@@ -7,6 +8,7 @@ import {
   type SampleCompany,
 } from "../../server/src/testing/insertSampleCompany"
 import { subscribeToEvents } from "../../server/src/testing/openEventSocket"
+import { createOrder } from "../support/api"
 import type { Backend } from "../support/startBackend"
 import {
   buildTeamSubmission,
@@ -120,4 +122,24 @@ it("delivers an order from one process to a socket on another", async ({
   expect(await feed.waitForMessage("order.created")).toMatchObject({
     orderId: order.id,
   })
+})
+
+it("sends one reminder from two processes", async ({ backend, company }) => {
+  const { date, time } = toLocalDateTime(new Date())
+  await createOrder(backend, company, {
+    at: new Date(Date.now() - 10 * 60_000),
+    serviceDate: date,
+    requestedTime: time,
+  })
+  const listReminders = () =>
+    backend.smtp.messages.filter(({ to }) => to === company.restaurant.email)
+
+  const servers = await Promise.all([
+    startAdditionalProcess(backend),
+    startAdditionalProcess(backend),
+  ])
+  await expect.poll(listReminders).not.toEqual([])
+  await Promise.all(servers.map((server) => server.stop()))
+
+  expect(listReminders()).toHaveLength(1)
 })
