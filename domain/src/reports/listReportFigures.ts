@@ -15,8 +15,8 @@ export function listReportFigures(
   return [
     { label: "Refeições", value: formatNumber(mealCount) },
     { label: "Média/refeição", value: formatAverage(mealCount) },
+    { label: "Média/dia", value: formatAverage(report.byDay.length) },
     { label: "Gelo", value: formatLiters(report.iceLiters) },
     { label: "Garrafões", value: formatNumber(report.iceBottles) },
-    { label: "Média/dia", value: formatAverage(report.byDay.length) },
   ]
 }

@@ -1,6 +1,7 @@
 import { hasPermission } from "@matula/domain/access/permissions"
 import { Chip } from "components/controls/Chip"
 import { ChipRow } from "components/controls/ChipRow"
+import { Text } from "components/display/Text"
 import { OptionFilter } from "components/filters/OptionFilter"
 import { PeriodFilter } from "components/filters/PeriodFilter"
 import {
@@ -21,8 +22,13 @@ import { useReportFilters } from "./useReportFilters"
 export function ReportFilterBar(): ReactElement {
   const { t } = useTranslation()
   const { role, companyIds } = useSelectedCompany()
-  const { selection, isDefault, updateSelection, clearSelection } =
-    useReportFilters()
+  const {
+    selection,
+    filterDescription,
+    isDefault,
+    updateSelection,
+    clearSelection,
+  } = useReportFilters()
   const companyOptions = useAppSelector(selectCompanyOptions)
     .filter(({ id }) => companyIds.includes(id))
     .map(({ id, label }) => ({ value: id, label }))
@@ -67,6 +73,12 @@ export function ReportFilterBar(): ReactElement {
           </>
         )}
       </ChipRow>
+      {/* A remembered filter's chip may be scrolled out of view. */}
+      {filterDescription !== undefined && (
+        <Text variant="captionStrong" color="primary">
+          {filterDescription}
+        </Text>
+      )}
     </Toolbar>
   )
 }

@@ -1,5 +1,13 @@
 export const reports = {
   totalCost: "Custo total",
+  previousPeriod: "Período anterior",
+  filteredBy: "Filtrado por {{filters}}",
+  filterNames: {
+    companyId: "empresa",
+    frontId: "frente",
+    teamId: "equipe",
+    supplierId: "restaurante",
+  },
   searchOrders: "Buscar pedido",
   pickedUpOrders: "Retirados",
   notPickedUpOrders: "Não retirados",
@@ -60,7 +68,7 @@ export const reports = {
     format: "Formato",
     formats: { csv: "Planilha CSV", pdf: "Documento PDF" },
     submit: "Exportar {{format}}",
-    withFilters: "com os filtros da tela",
+
     groupings: {
       day: {
         title: "Por dia",

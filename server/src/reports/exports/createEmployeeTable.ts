@@ -3,12 +3,7 @@ import type { EmployeeCost, ReportQuery } from "@matula/domain/reports/schemas"
 import type { AccessScope } from "../../access/scope"
 import type { Database } from "../../database/createDatabase"
 import { listEmployeeCosts } from "../listEmployeeCosts"
-import {
-  companyColumn,
-  mealColumns,
-  orderCountColumn,
-  totalCostColumn,
-} from "./columns"
+import { companyColumn, mealColumns, totalCostColumn } from "./columns"
 import { createItemTable, type ExportTable } from "./table"
 
 // Each batch reads the period's orders again, so batches are large.
@@ -50,7 +45,6 @@ export function createEmployeeTable(
       getValue: (employee) => employee.registration,
     },
     companyColumn,
-    orderCountColumn,
     ...mealColumns,
     totalCostColumn,
   ])

@@ -33,7 +33,7 @@ export async function createOverview(report: Report): Promise<PdfSection[]> {
     createCostFigures(report),
     createFigures(listReportFigures(report)),
     createCaption(
-      `${describeCostChange(report)}. Cancelados: ${formatCount(report.cancelledOrderCount, "order")}.`
+      `${describeCostChange(report)} (${formatCurrency(report.previousTotalCents)}). Cancelados: ${formatCount(report.cancelledOrderCount, "order")}.`
     ),
     createHeading(`Custo por ${unitLabel} (R$)`),
     createPdfChart(report.byDay),

@@ -9,6 +9,7 @@ import { useReportFilters } from "components/reports/useReportFilters"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useGetReportQuery } from "services/api/reports"
+import { joinDetails } from "utils/joinDetails"
 
 import { BREAKDOWNS, listBreakdownItems } from "../breakdownItems"
 import { BreakdownRow } from "../components/BreakdownRow"
@@ -20,7 +21,7 @@ export function BreakdownScreen({
   route,
 }: StaticScreenProps<{ breakdown: string } | undefined>): ReactElement {
   const { t } = useTranslation()
-  const { filters } = useReportFilters()
+  const { filters, filterDescription } = useReportFilters()
   const query = useGetReportQuery(filters)
   const breakdown =
     BREAKDOWNS.find((name) => name === route.params?.breakdown) ?? "day"
@@ -29,7 +30,7 @@ export function BreakdownScreen({
   return (
     <StackScreen
       title={t("reports.breakdowns.screenTitle", { label })}
-      subtitle={formatPeriod(filters)}
+      subtitle={joinDetails(formatPeriod(filters), filterDescription)}
     >
       {breakdown === "employee" ? (
         <EmployeeCostList />

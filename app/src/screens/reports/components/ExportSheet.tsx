@@ -25,7 +25,7 @@ export function ExportSheet({
   onClose,
 }: ExportSheetProps): ReactElement {
   const { t } = useTranslation()
-  const { filters } = useReportFilters()
+  const { filters, filterDescription } = useReportFilters()
   const [groupBy, setGroupBy] = useState(initialGrouping)
   const [format, setFormat] = useState<ExportFormat>("csv")
   const { state, startDownload } = useFileDownload(onClose)
@@ -48,10 +48,7 @@ export function ExportSheet({
   return (
     <Sheet
       title={t("reports.export.title")}
-      subtitle={joinDetails(
-        formatPeriod(filters),
-        t("reports.export.withFilters")
-      )}
+      subtitle={joinDetails(formatPeriod(filters), filterDescription)}
       footer={footer}
       onClose={onClose}
     >

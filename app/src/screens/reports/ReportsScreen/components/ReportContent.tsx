@@ -1,8 +1,6 @@
 import { formatPeriod } from "@matula/domain/format/dates"
 import type { ChartMetric } from "@matula/domain/reports/chartLayout"
-import { describeCostChange } from "@matula/domain/reports/describeCostChange"
 import type { Report } from "@matula/domain/reports/schemas"
-import { Caption } from "components/display/Caption"
 import { QueryContent } from "components/feedback/QueryContent"
 import { ScrollBody } from "components/layout/ScrollBody"
 import { SupplierComplianceSection } from "components/ratings/SupplierComplianceSection"
@@ -15,6 +13,7 @@ import { useTranslation } from "react-i18next"
 import { useGetReportQuery } from "services/api/reports"
 
 import { styles } from "../styles"
+import { CostChange } from "./CostChange"
 import { MealTable } from "./MealTable"
 import { ReportChart } from "./ReportChart"
 import { ReportFigures } from "./ReportFigures"
@@ -36,7 +35,7 @@ export function ReportContent(): ReactElement {
     return (
       <>
         <CostSummary label={t("reports.totalCost")} totals={report}>
-          <Caption>{describeCostChange(report)}</Caption>
+          <CostChange report={report} />
         </CostSummary>
         <ReportChart
           key={formatPeriod(filters)}

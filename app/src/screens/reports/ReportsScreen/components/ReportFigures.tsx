@@ -1,4 +1,5 @@
 import { formatCount } from "@matula/domain/format/counts"
+import { formatCurrency, formatNumber } from "@matula/domain/format/numbers"
 import { listReportFigures } from "@matula/domain/reports/listReportFigures"
 import type { Report } from "@matula/domain/reports/schemas"
 import { SectionTitle } from "components/display/SectionTitle"
@@ -12,18 +13,26 @@ import { layout } from "styles/layout"
 export function ReportFigures({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation()
   const openOrders = useOpenReportOrders()
-  const cancelledTile: Tile = {
-    label: t("reports.cancelledOrders"),
-    value: formatCount(report.cancelledOrderCount, "order"),
-    ...(report.cancelledOrderCount > 0 && {
-      onPress: () =>
-        openOrders(t("reports.cancelledOrders"), { status: ["cancelled"] }),
-    }),
-  }
+  const tiles: Tile[] = [
+    { label: t("orders.title"), value: formatNumber(report.orderCount) },
+    ...listReportFigures(report),
+    {
+      label: t("reports.previousPeriod"),
+      value: formatCurrency(report.previousTotalCents),
+    },
+    {
+      label: t("reports.cancelledOrders"),
+      value: formatCount(report.cancelledOrderCount, "order"),
+      ...(report.cancelledOrderCount > 0 && {
+        onPress: () =>
+          openOrders(t("reports.cancelledOrders"), { status: ["cancelled"] }),
+      }),
+    },
+  ]
   return (
     <View style={layout.tightStack}>
       <SectionTitle title={t("reports.figuresTitle")} />
-      <TileGrid tiles={[...listReportFigures(report), cancelledTile]} />
+      <TileGrid tiles={tiles} />
     </View>
   )
 }

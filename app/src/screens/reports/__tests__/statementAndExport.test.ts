@@ -1,0 +1,109 @@
+import { screen } from "@testing-library/react-native"
+import { pressButton, pressControl } from "testing/actions"
+import { ids } from "testing/records"
+import { renderApp } from "testing/renderApp"
+
+import { createReportApi, getLastParams, openReports } from "./support"
+
+describe("statement", () => {
+  async function openStatement() {
+    const app = await openReports()
+    await pressButton(/Medição dos restaurantes/)
+    return app
+  }
+
+  it("opens the orders behind a line", async () => {
+    const { api } = await openStatement()
+
+    await pressButton(/10 almoços × R\$ 19,90/)
+
+    expect(getLastParams(api, "/orders")).toMatchObject({
+      supplierId: [ids.supplier],
+      status: ["picked_up"],
+      meal: ["lunch"],
+      unitPriceCents: [1990],
+    })
+  })
+
+  it("opens a restaurant's orders that are not picked up", async () => {
+    const { api } = await openStatement()
+
+    await pressButton("Ver os pedidos não retirados")
+
+    expect(getLastParams(api, "/orders")).toMatchObject({
+      supplierId: [ids.supplier],
+      status: ["pending", "preparing", "ready"],
+    })
+  })
+
+  it("is in the restaurant's History tab", async () => {
+    await renderApp({ role: "restaurant", api: createReportApi() })
+
+    await pressControl("tab", "Histórico")
+
+    expect(await screen.findByText("10 almoços × R$ 22,00")).toBeOnTheScreen()
+    expect(screen.getByLabelText("Retirado: R$ 199,00")).toBeOnTheScreen()
+  })
+})
+
+describe("export", () => {
+  const EXPORT_PATH = "/reports/export"
+  const bytes = new ArrayBuffer(8)
+  const headers = {
+    "content-type": "text/csv; charset=utf-8",
+    "content-disposition": 'attachment; filename="custo-por-dia.csv"',
+  }
+
+  async function openExportSheet() {
+    const app = await openReports()
+    await pressButton("Exportar")
+    return app
+  }
+
+  it("hands the file to the share sheet", async () => {
+    const { api, services } = await openExportSheet()
+    api.onGet(EXPORT_PATH).reply(200, bytes, headers)
+
+    await pressButton("Exportar CSV")
+
+    expect(services.sharing.shareFile).toHaveBeenCalledWith({
+      fileName: "custo-por-dia.csv",
+      mimeType: "text/csv",
+      bytes,
+    })
+  })
+
+  it("requests the chosen grouping and format with the screen's filters", async () => {
+    const { api } = await openExportSheet()
+    await pressControl("radio", "Documento PDF")
+    await pressControl("radio", /Por funcionário/)
+
+    await pressButton("Exportar PDF")
+
+    expect(getLastParams(api, EXPORT_PATH)).toEqual({
+      ...getLastParams(api, "/reports"),
+      groupBy: "employee",
+      format: "pdf",
+    })
+  })
+
+  it("shows progress until the file arrives", async () => {
+    const { api } = await openExportSheet()
+    api.onGet(EXPORT_PATH).reply(() => new Promise(() => {}))
+
+    await pressButton("Exportar CSV")
+
+    expect(screen.getByText("Preparando o arquivo…")).toBeOnTheScreen()
+  })
+
+  it("retries after a failure", async () => {
+    const { api, services } = await openExportSheet()
+    api.onGet(EXPORT_PATH).networkErrorOnce()
+    api.onGet(EXPORT_PATH).reply(200, bytes, headers)
+    await pressButton("Exportar CSV")
+
+    await pressButton("Tentar novamente")
+
+    expect(services.sharing.shareFile).toHaveBeenCalledTimes(1)
+  })
+})
