@@ -1,9 +1,9 @@
 import type { Database } from "./createDatabase"
 
 /**
- * Serializes the changes to a company's fronts, teams, suppliers and
- * memberships, whose rules span several rows. It is the transaction's first
- * lock. It does not block orders, whose foreign keys take a weaker lock.
+ * Serializes administrators' changes to a company, whose rules span several
+ * rows. It is the transaction's first lock. It does not block orders, whose
+ * foreign keys take a weaker lock.
  */
 export async function lockCompany(
   transaction: Database,
