@@ -42,12 +42,11 @@ export const organization = {
   },
   missingSupplier: {
     none: "Escolha um restaurante para esta frente poder fazer pedidos.",
-    inactive:
-      "O restaurante {{name}} está desativado. Reative-o ou escolha outro.",
+    inactive: "{{name}}: restaurante desativado. Reative-o ou escolha outro.",
     noUser:
-      "Ninguém do restaurante {{name}} recebe os pedidos. Conceda acesso a alguém de lá.",
+      "{{name}}: ninguém recebe os pedidos. Conceda acesso a alguém de lá.",
     userOutOfScope:
-      "Ninguém do restaurante {{name}} vê esta frente. Inclua-a no acesso de {{userName}}.",
+      "{{name}}: ninguém vê os pedidos desta frente. Inclua-a no acesso de {{userName}}.",
   },
   team: {
     new: "Nova equipe",
@@ -102,7 +101,7 @@ export const organization = {
     receivesOrders: "Recebe os pedidos",
     ownPrices: "Preços próprios",
     frontHint:
-      "Com mais de um restaurante, o supervisor escolhe a cada pedido. Para retirar um, abra-o e desmarque a frente.",
+      "Quem foi marcado para a frente tem preferência sobre quem atende todas. Se mais de um recebe os pedidos, o supervisor escolhe. Para retirar um, abra-o e desmarque a frente.",
     add: "Incluir",
     addNamed: "Incluir {{name}}",
     added: "{{name}} agora atende esta frente",

@@ -26,6 +26,11 @@ export function SupplierFormScreen({
           ? t("organization.supplier.edit")
           : t("organization.supplier.new")
       }
+      subtitle={
+        supplier?.active === false
+          ? t("organization.supplier.deactivated")
+          : undefined
+      }
     >
       <QueryContent query={query}>
         {(organization) =>

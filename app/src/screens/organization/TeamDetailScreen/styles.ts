@@ -3,5 +3,5 @@ import { spacing } from "styles/tokens"
 
 export const styles = StyleSheet.create({
   overview: { gap: spacing.sm, paddingTop: spacing.md },
-  membersTitle: { marginTop: spacing.sm, marginBottom: -spacing.sm },
+  membersTitle: { marginTop: spacing.sm },
 })

@@ -30,7 +30,7 @@ describe("a front without an available restaurant", () => {
       expectedRoute: { name: "SupplierForm", params: { frontId: ids.front } },
     },
     {
-      notice: /Cantina do Cerrado está desativado/,
+      notice: /Cantina do Cerrado: restaurante desativado/,
       records: { suppliers: [{ ...farmSupplier, active: false }] },
       expectedRoute: { name: "Suppliers", params: { frontId: ids.front } },
     },

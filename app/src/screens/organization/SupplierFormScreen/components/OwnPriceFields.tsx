@@ -24,10 +24,11 @@ export function OwnPriceFields({
         <SectionTitle title={t("organization.supplier.prices")} />
         <Caption>{t("organization.supplier.pricesHint")}</Caption>
       </View>
-      {MEALS.map((meal) => (
+      {MEALS.map((meal, index) => (
         <FormTextField
           key={meal}
           name={`pricesCents.${meal}`}
+          nextFieldName={MEALS[index + 1] && `pricesCents.${MEALS[index + 1]}`}
           component={PriceField}
           label={mealLabels[meal]}
           placeholder={

@@ -33,10 +33,11 @@ export function SupplierForm({
   const { t } = useTranslation()
   const [createSupplier] = useCreateSupplierMutation()
   const [updateSupplier] = useUpdateSupplierMutation()
+  const initialFront = fronts.find(({ id }) => id === initialFrontId)
   const form = useForm({
     resolver: zodResolver(supplierFormSchema),
     values: toFormValues(
-      supplier ?? { frontIds: initialFrontId ? [initialFrontId] : undefined }
+      supplier ?? { frontIds: initialFront && [initialFront.id] }
     ),
     resetOptions: { keepDirtyValues: true },
   })
@@ -72,9 +73,7 @@ export function SupplierForm({
         label={t("organization.supplier.name")}
         autoCapitalize="words"
         autoFocus={!supplier}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus("phone")}
+        nextFieldName="phone"
       />
       <FormTextField
         name="phone"
