@@ -7,12 +7,12 @@ import { EmptyState } from "components/feedback/EmptyState"
 import { NotificationNotice } from "components/feedback/NotificationNotice"
 import { List } from "components/lists/List"
 import { useClock } from "hooks/useClock"
+import { useCollapsedOrders } from "hooks/useCollapsedOrders"
 import { useSelectedCompany } from "hooks/useSelectedCompany"
 import ChefHat from "lucide-react-native/icons/chef-hat"
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { useListOrdersInfiniteQuery } from "services/api/orders"
 import { joinDetails } from "utils/joinDetails"
 
 import { buildQueueRows, type QueueRow, toOrderRows } from "../buildQueueRows"
@@ -36,25 +36,22 @@ export function QueueList({
   const { t } = useTranslation()
   const { today } = useClock()
   const { companyIds } = useSelectedCompany()
-  const [isEarlierExpanded, setIsEarlierExpanded] = useState(false)
-  const earlierQuery = useListOrdersInfiniteQuery({
+  const earlier = useCollapsedOrders({
     companyId: companyIds,
     status: UNFINISHED_STATUSES,
     endDate: addCalendarDays(today, -1),
   })
-  const earlierOrders =
-    earlierQuery.currentData?.pages.flatMap((page) => page.items) ?? []
-  const earlierCount = `${earlierOrders.length}${earlierQuery.hasNextPage ? "+" : ""}`
+  const earlierCount = `${earlier.orders.length}${earlier.hasNextPage ? "+" : ""}`
 
   const orders = openOrders.filter((order) =>
     companyIds.includes(order.companyId)
   )
   const rows = buildQueueRows(orders, today)
-  if (earlierOrders.length > 0) {
+  if (earlier.orders.length > 0) {
     rows.push({ kind: "earlierToggle", key: "earlierToggle" })
   }
-  if (isEarlierExpanded) {
-    rows.push(...toOrderRows(earlierOrders))
+  if (earlier.isExpanded) {
+    rows.push(...toOrderRows(earlier.orders))
   }
 
   function renderRow(row: QueueRow): ReactElement {
@@ -84,8 +81,8 @@ export function QueueList({
         return (
           <ExpandButton
             label={joinDetails(t("queue.sections.earlier"), earlierCount)}
-            isExpanded={isEarlierExpanded}
-            onChange={setIsEarlierExpanded}
+            isExpanded={earlier.isExpanded}
+            onChange={earlier.setIsExpanded}
           />
         )
     }
@@ -98,11 +95,7 @@ export function QueueList({
       getItemType={(row) => row.kind}
       renderItem={({ item }) => renderRow(item)}
       onRefresh={onRefresh}
-      onEndReached={() =>
-        isEarlierExpanded &&
-        earlierQuery.hasNextPage &&
-        earlierQuery.fetchNextPage()
-      }
+      onEndReached={earlier.loadNextPage}
       ListHeaderComponent={
         <View style={styles.header}>
           <NotificationNotice />

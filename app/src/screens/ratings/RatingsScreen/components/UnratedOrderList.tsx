@@ -3,14 +3,12 @@ import { ExpandButton } from "components/controls/ExpandButton"
 import { EmptyState } from "components/feedback/EmptyState"
 import { List } from "components/lists/List"
 import { DateHeading } from "components/orders/DateHeading"
+import { useCollapsedOrders } from "hooks/useCollapsedOrders"
 import groupBy from "lodash/groupBy"
 import CircleCheck from "lucide-react-native/icons/circle-check"
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import {
-  type OrderFilters,
-  useListOrdersInfiniteQuery,
-} from "services/api/orders"
+import type { OrderFilters } from "services/api/orders"
 
 import { UnratedOrderRow } from "./UnratedOrderRow"
 
@@ -43,20 +41,17 @@ export function UnratedOrderList({
   onRefresh,
 }: UnratedOrderListProps): ReactElement {
   const { t } = useTranslation()
-  const [isExpanded, setIsExpanded] = useState(false)
-  const olderQuery = useListOrdersInfiniteQuery(olderOrderFilters)
-  const olderOrders =
-    olderQuery.currentData?.pages.flatMap((page) => page.items) ?? []
+  const older = useCollapsedOrders(olderOrderFilters)
 
   const rows = toRowsByDate(recentOrders)
   if (rows.length === 0) {
     rows.push({ kind: "empty", key: "empty" })
   }
-  if (olderOrders.length > 0) {
+  if (older.orders.length > 0) {
     rows.push({ kind: "olderToggle", key: "olderToggle" })
   }
-  if (isExpanded) {
-    rows.push(...toRowsByDate(olderOrders))
+  if (older.isExpanded) {
+    rows.push(...toRowsByDate(older.orders))
   }
 
   function renderRow(row: Row): ReactElement {
@@ -78,8 +73,8 @@ export function UnratedOrderList({
         return (
           <ExpandButton
             label={t("ratings.lists.older")}
-            isExpanded={isExpanded}
-            onChange={setIsExpanded}
+            isExpanded={older.isExpanded}
+            onChange={older.setIsExpanded}
           />
         )
     }
@@ -92,9 +87,7 @@ export function UnratedOrderList({
       getItemType={(row) => row.kind}
       renderItem={({ item }) => renderRow(item)}
       onRefresh={onRefresh}
-      onEndReached={() =>
-        isExpanded && olderQuery.hasNextPage && olderQuery.fetchNextPage()
-      }
+      onEndReached={older.loadNextPage}
     />
   )
 }
