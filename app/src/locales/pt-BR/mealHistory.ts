@@ -1,6 +1,5 @@
 export const mealHistory = {
   title: "Histórico de refeições",
-  deactivated: "Desativado",
   periodCost: "Custo no período",
   notPickedUp: "Inclui {{amount}} a retirar",
   cancelled_one: "Não inclui {{count}} pedido cancelado",

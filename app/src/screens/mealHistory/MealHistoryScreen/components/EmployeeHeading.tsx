@@ -2,6 +2,7 @@ import type { MealHistory } from "@matula/domain/mealHistory/schemas"
 import { Avatar } from "components/display/Avatar"
 import { Tag } from "components/display/Tag"
 import { RowContent } from "components/lists/RowContent"
+import Ban from "lucide-react-native/icons/ban"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { joinDetails } from "utils/joinDetails"
@@ -20,7 +21,7 @@ export function EmployeeHeading({
       )}
       trailing={
         active === false && (
-          <Tag tone="neutral" label={t("mealHistory.deactivated")} />
+          <Tag tone="neutral" icon={Ban} label={t("employees.inactive")} />
         )
       }
     />

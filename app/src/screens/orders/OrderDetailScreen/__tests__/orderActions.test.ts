@@ -1,30 +1,11 @@
-import type { Role } from "@matula/domain/access/roles"
-import type { Order } from "@matula/domain/orders/schemas"
 import { screen } from "@testing-library/react-native"
 import { Linking } from "react-native"
-import {
-  pressButton,
-  pressControl,
-  pressHardwareBack,
-  typeText,
-} from "testing/actions"
-import { createFakeApi, listRequestBodies } from "testing/createFakeApi"
-import { buildOrder, buildPage, ids } from "testing/records"
-import { renderApp } from "testing/renderApp"
+import { pressButton, pressHardwareBack, typeText } from "testing/actions"
+import { listRequestBodies } from "testing/createFakeApi"
+import { openOrder } from "testing/openOrder"
+import { buildOrder, ids } from "testing/records"
 
 const STATUS_PATH = `/orders/${ids.order}/status`
-
-async function openOrder(role: Role, order: Order) {
-  const api = createFakeApi()
-  api.onGet("/orders").reply(200, buildPage([order]))
-  api.onGet(`/orders/${order.id}`).reply(200, order)
-  api.onPost(STATUS_PATH).reply(200, order)
-  await renderApp({ role, api })
-  await pressControl("tab", "Pedidos")
-  await pressButton(/nº 1042/)
-  await screen.findByLabelText("Andamento")
-  return api
-}
 
 function queryStatusButton() {
   return screen.queryByRole("button", {
@@ -57,7 +38,7 @@ it.each([
 )
 
 it("sends the cancellation's reason", async () => {
-  const api = await openOrder("supervisor", buildOrder())
+  const { api } = await openOrder("supervisor", buildOrder())
   await pressButton("Cancelar pedido")
   await typeText("Motivo (opcional)", "Choveu")
 
@@ -69,7 +50,7 @@ it("sends the cancellation's reason", async () => {
 })
 
 it("requires a reason once the service date has passed", async () => {
-  const api = await openOrder(
+  const { api } = await openOrder(
     "supervisor",
     buildOrder({ serviceDate: "2027-01-07" })
   )
