@@ -3,7 +3,6 @@ import {
   SETUP_STEPS,
   type SetupStep,
 } from "@matula/domain/setup/schemas"
-import { useNavigation } from "@react-navigation/native"
 import { Button } from "components/controls/Button"
 import { Touchable } from "components/controls/Touchable"
 import { Caption } from "components/display/Caption"
@@ -36,7 +35,6 @@ const prerequisites: Partial<Record<SetupStep, SetupStep>> = {
 /** A missing step. The first one also shows its explanation and its button. */
 export function SetupStepRow({ step, setup }: SetupStepRowProps): ReactElement {
   const { t } = useTranslation()
-  const navigation = useNavigation()
   const openStep = useOpenSetupStep(setup)
   const isNext = step === setup.missingSteps[0]
   const isBlocked = setup.missingSteps.some(
@@ -86,13 +84,6 @@ export function SetupStepRow({ step, setup }: SetupStepRowProps): ReactElement {
           label={t(`organization.setup.steps.${step}.action`)}
           onPress={() => openStep(step)}
         />
-        {step === "employees" && (
-          <Button
-            variant="secondary"
-            label={t("organization.setup.importEmployees")}
-            onPress={() => navigation.navigate("EmployeeImport")}
-          />
-        )}
       </View>
     </View>
   )

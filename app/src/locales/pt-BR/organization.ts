@@ -150,7 +150,6 @@ export const organization = {
   setup: {
     title: "Prepare o primeiro pedido",
     progress: "{{doneCount}} de {{stepCount}} passos concluídos",
-    importEmployees: "Importar planilha",
     complete:
       "Tudo pronto! O supervisor já pode entrar e fazer o primeiro pedido.",
     steps: {
@@ -171,7 +170,7 @@ export const organization = {
       },
       employees: {
         title: "Funcionários",
-        hint: "O supervisor marca, pelo nome, quem está presente.",
+        hint: "Quem recebe as refeições. Adicione um a um ou importe a planilha do RH.",
         action: "Adicionar funcionário",
       },
       supplier: {
