@@ -4,10 +4,15 @@ const { getDefaultConfig, mergeConfig } = require("@react-native/metro-config")
 
 // These packages are both imported and required, which would bundle each twice:
 // once as ES modules and once as CommonJS.
-const dualPackagePattern = /^(@reduxjs\/toolkit|react-hook-form|zod)(\/|$)/
+const isEsmByPackage = new Map([
+  ["@reduxjs/toolkit", true],
+  ["react-hook-form", true],
+  // Metro always resolves `zod/v4/core` to CommonJS.
+  ["zod", false],
+])
 
 function resolveRequest(context, moduleName, platform) {
-  const isESMImport = context.isESMImport || dualPackagePattern.test(moduleName)
+  const isESMImport = isEsmByPackage.get(moduleName) ?? context.isESMImport
   return context.resolveRequest(
     { ...context, isESMImport },
     moduleName,

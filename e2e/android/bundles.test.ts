@@ -24,10 +24,13 @@ const hermescDirectories: Record<string, string> = {
 const hermescDirectory =
   hermescDirectories[`${process.platform}-${process.arch}`]
 
+function listSources(sourceMapPath: string): string[] {
+  return JSON.parse(readText(sourceMapPath)).sources
+}
+
 /** The repository's top-level directories that a source map has files of. */
 function listSourceDirectories(sourceMapPath: string) {
-  const { sources }: { sources: string[] } = JSON.parse(readText(sourceMapPath))
-  const directories = sources.map((source) => {
+  const directories = listSources(sourceMapPath).map((source) => {
     const sourcePath = resolvePath(path.dirname(sourceMapPath), source)
     return path.relative(resolvePath(), sourcePath).split(path.sep)[0]
   })
@@ -66,7 +69,8 @@ describe("the Android release bundle", () => {
       resolvePath(
         `node_modules/hermes-compiler/hermesc/${hermescDirectory}/hermesc`
       ),
-      ["-w", "-O", "-emit-binary", "-out", bytecodePath, bundlePath]
+      // The optimizer takes most of the time and rejects no source.
+      ["-w", "-O0", "-emit-binary", "-out", bytecodePath, bundlePath]
     )
 
     expect(statSync(bytecodePath).size).toBeGreaterThan(0)
@@ -74,6 +78,18 @@ describe("the Android release bundle", () => {
 
   it("contains the address in MATULA_API_URL", () => {
     expect(readText(bundlePath).includes(`"${API_URL}"`)).toBe(true)
+  })
+
+  it.each([
+    /zod.v4.core.schemas\./,
+    /react-hook-form.dist.index\./,
+    /\bredux-toolkit\./,
+  ])("has one copy of %s", (modulePattern) => {
+    const copies = listSources(sourceMapPath).filter((source) =>
+      modulePattern.test(source)
+    )
+
+    expect(copies).toHaveLength(1)
   })
 
   it("has no module from dev/", () => {
