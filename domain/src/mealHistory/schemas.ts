@@ -7,7 +7,6 @@ const mealHistoryEntrySchema = orderSummarySchema
   .pick({
     orderNumber: true,
     serviceDate: true,
-    type: true,
     status: true,
     teamId: true,
     teamName: true,

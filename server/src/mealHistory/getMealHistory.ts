@@ -50,7 +50,6 @@ async function listEntries(
       "orderPeople.teamId as ownTeamId",
       "orders.orderNumber",
       "orders.serviceDate",
-      "orders.type",
       "orders.status",
       "orders.teamId",
       "teams.name as teamName",

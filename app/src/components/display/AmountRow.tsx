@@ -19,7 +19,7 @@ export function AmountRow({
       <Text variant={variant} style={layout.shrink}>
         {label}
       </Text>
-      <Text variant={variant} align="right">
+      <Text variant={variant} align="right" style={styles.value}>
         {value}
       </Text>
     </View>
@@ -33,4 +33,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.xs,
   },
+  value: { flexShrink: 0 },
 })

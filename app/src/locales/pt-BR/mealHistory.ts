@@ -4,7 +4,7 @@ export const mealHistory = {
   notPickedUp: "Inclui {{amount}} a retirar",
   cancelled_one: "Não inclui {{count}} pedido cancelado",
   cancelled_other: "Não inclui {{count}} pedidos cancelados",
-  guest: "Com outra equipe",
+  guest: "Outra equipe",
   empty: {
     title: "Nenhuma refeição ainda",
     message: "As refeições aparecem aqui quando a pessoa entra em um pedido.",

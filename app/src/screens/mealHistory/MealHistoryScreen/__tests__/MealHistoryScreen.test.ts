@@ -36,9 +36,7 @@ it("opens on the month of the order", async () => {
   expect(screen.getByText("Março de 2026")).toBeOnTheScreen()
   expect(
     screen.getByRole("button", { name: /Café e almoço/ })
-  ).toHaveTextContent(
-    /^17mar.*Plantio 1 · Campo · nº 1042.*Com outra equipe.*R\$ 30,50$/
-  )
+  ).toHaveTextContent(/^17mar.*Plantio 1 · nº 1042.*Outra equipe.*R\$ 30,50$/)
 })
 
 it("requests the whole previous month", async () => {

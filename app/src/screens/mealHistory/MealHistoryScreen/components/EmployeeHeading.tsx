@@ -19,11 +19,10 @@ export function EmployeeHeading({
         t("common.registration", { registration }),
         active && teamName
       )}
-      trailing={
-        active === false && (
-          <Tag tone="neutral" icon={Ban} label={t("employees.inactive")} />
-        )
-      }
-    />
+    >
+      {active === false && (
+        <Tag tone="neutral" icon={Ban} label={t("employees.inactive")} />
+      )}
+    </RowContent>
   )
 }

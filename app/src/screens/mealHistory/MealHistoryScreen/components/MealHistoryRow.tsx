@@ -1,6 +1,6 @@
 import { formatMonthName } from "@matula/domain/format/dates"
 import { formatList } from "@matula/domain/format/formatList"
-import { mealLabels, orderTypeLabels } from "@matula/domain/format/labels"
+import { mealLabels } from "@matula/domain/format/labels"
 import { formatCurrency } from "@matula/domain/format/numbers"
 import type { MealHistoryEntry } from "@matula/domain/mealHistory/schemas"
 import { MEALS } from "@matula/domain/orders/enums"
@@ -49,7 +49,6 @@ export function MealHistoryRow({
       title={formatMeals(entry)}
       subtitle={joinDetails(
         entry.teamName,
-        orderTypeLabels[entry.type],
         t("orders.number", { orderNumber: entry.orderNumber })
       )}
       trailing={
