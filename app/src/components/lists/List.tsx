@@ -1,4 +1,5 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list"
+import { useIsWideLayout } from "hooks/useIsWideLayout"
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { spacing } from "styles/tokens"
@@ -16,8 +17,12 @@ export function List<Item>({
   ...listProps
 }: ListProps<Item>): ReactElement {
   const refreshControl = useRefreshControl(onRefresh)
+  const isWideLayout = useIsWideLayout()
   return (
     <FlashList
+      // Moving the tab bar resets a browser's scroll offset without a scroll
+      // event, so the list would keep rendering rows outside the viewport.
+      key={String(isWideLayout)}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       // The default would leave a new first row above the visible area.
