@@ -50,7 +50,13 @@ function nameMarkedStatements(client: pg.PoolClient): PostgresPoolClient {
     const name = statement.startsWith(PREPARE_COMMENT)
       ? hash("sha1", statement)
       : undefined
-    return client.query({ name, text: statement, values })
+    // With the promise form of `query`, every result survives into V8's old
+    // generation, and a long export grows the heap by about 100 MB.
+    return new Promise((resolve, reject) => {
+      client.query({ name, text: statement, values }, (error, result) =>
+        error ? reject(error) : resolve(result)
+      )
+    })
   }
   return {
     query: query as PostgresPoolClient["query"],

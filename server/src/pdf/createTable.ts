@@ -97,7 +97,8 @@ function measureCell(
       ? shrinkToFit(document, cell.text, rowStyle, cell.width)
       : rowStyle
   const height = measureTextHeight(document, cell.text, style, cell.width)
-  return { ...cell, style, height }
+  // A leading spread would give each of up to 60,000 cells its own hidden class.
+  return { style, height, ...cell }
 }
 
 function measureRow(

@@ -8,7 +8,7 @@ import type { Database } from "../../database/createDatabase"
 import { selectOrders } from "../../orders/selectOrders"
 import { listReportMemberships, matchReportOrders } from "../reportScope"
 
-const BATCH_SIZE = 200
+const BATCH_SIZE = 250
 
 export type ExportedOrder = Omit<OrderSummary, "people">
 
