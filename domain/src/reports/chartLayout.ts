@@ -16,15 +16,21 @@ export type ChartLayout = {
   plotBottom: number
   barWidth: number
   gridLines: { y: number; label: string }[]
-  /** `label` is null where it would touch its neighbour. */
-  columns: { centerX: number; label: string | null; segments: Segment[] }[]
+  columns: {
+    centerX: number
+    segments: Segment[]
+    /** Null where it would touch its neighbour. */
+    label: string | null
+    /** The label's centre, kept inside the frame. */
+    labelX: number
+  }[]
 }
 
 const MAX_GRID_INTERVALS = 4
 const BAR_WIDTH_RATIO = 0.68
 const MAX_BAR_WIDTH = 56
 /** The width of a Montserrat digit, as a fraction of the font size. */
-const CHARACTER_WIDTH_RATIO = 0.62
+const CHARACTER_WIDTH_RATIO = 0.68
 
 function getSegmentValue(
   bar: ChartBar,
@@ -81,9 +87,8 @@ export function calculateChartLayout(
   const plotLeft = labelRight + fontSize / 2
   const columnWidth = (width - plotLeft) / bars.length
   const barLabels = bars.map((bar) => bar.label)
-  const labelInterval = Math.ceil(
-    (estimateMaxWidth(barLabels, fontSize) + fontSize) / columnWidth
-  )
+  const labelWidth = estimateMaxWidth(barLabels, fontSize)
+  const labelInterval = Math.ceil((labelWidth + fontSize) / columnWidth)
 
   function stackSegments(bar: ChartBar): Segment[] {
     let y = plotBottom
@@ -100,10 +105,14 @@ export function calculateChartLayout(
     plotBottom,
     barWidth: Math.min(columnWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH),
     gridLines,
-    columns: bars.map((bar, index) => ({
-      centerX: plotLeft + (index + 0.5) * columnWidth,
-      label: index % labelInterval === 0 ? bar.label : null,
-      segments: stackSegments(bar),
-    })),
+    columns: bars.map((bar, index) => {
+      const centerX = plotLeft + (index + 0.5) * columnWidth
+      return {
+        centerX,
+        segments: stackSegments(bar),
+        label: index % labelInterval === 0 ? bar.label : null,
+        labelX: Math.min(centerX, width - labelWidth / 2),
+      }
+    }),
   }
 }

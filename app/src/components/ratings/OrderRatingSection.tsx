@@ -1,11 +1,11 @@
 import type { OrderSummary } from "@matula/domain/orders/schemas"
 import { SectionTitle } from "components/display/SectionTitle"
+import { SectionContent } from "components/feedback/SectionContent"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useGetRatingQuery } from "services/api/ratings"
 
 import { RatingCard } from "./RatingCard"
-import { SectionContent } from "./SectionContent"
 
 /** Renders nothing until the order is rated. */
 export function OrderRatingSection({

@@ -1,6 +1,7 @@
 import type { ComplianceQuery, Rating } from "@matula/domain/ratings/schemas"
 import { SegmentedControl } from "components/controls/SegmentedControl"
 import { Card } from "components/display/Card"
+import { SectionContent } from "components/feedback/SectionContent"
 import { Toolbar } from "components/layout/Toolbar"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -8,7 +9,6 @@ import { useGetComplianceQuery } from "services/api/ratings"
 
 import { ComplianceChart } from "./ComplianceChart"
 import { RatingList } from "./RatingList"
-import { SectionContent } from "./SectionContent"
 
 const LIST_NAMES = ["all", "nonCompliant"] as const
 

@@ -7,6 +7,7 @@ import { TextButton } from "components/controls/TextButton"
 import { Caption } from "components/display/Caption"
 import { Card } from "components/display/Card"
 import { SectionTitle } from "components/display/SectionTitle"
+import { SectionContent } from "components/feedback/SectionContent"
 import { useSelectedCompany } from "hooks/useSelectedCompany"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import type { ReactElement } from "react"
@@ -18,7 +19,6 @@ import { layout } from "styles/layout"
 import { joinDetails } from "utils/joinDetails"
 
 import { ComplianceChart } from "./ComplianceChart"
-import { SectionContent } from "./SectionContent"
 
 type SupplierCardProps = {
   compliance: ComplianceReport["bySupplier"][number]

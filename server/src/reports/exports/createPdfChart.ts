@@ -43,7 +43,7 @@ function drawBars(
   document: PdfDocument,
   { columns, barWidth, plotBottom }: ChartLayout
 ): void {
-  for (const { centerX, label, segments } of columns) {
+  for (const { centerX, segments, label, labelX } of columns) {
     for (const { meal, y, height } of segments) {
       document
         .rect(centerX - barWidth / 2, y, barWidth, height)
@@ -51,7 +51,7 @@ function drawBars(
     }
     if (label) {
       drawText(document, label, labelStyle, {
-        left: centerX - LABEL_WIDTH / 2,
+        left: labelX - LABEL_WIDTH / 2,
         top: plotBottom + labelStyle.size / 2,
         width: LABEL_WIDTH,
         align: "center",

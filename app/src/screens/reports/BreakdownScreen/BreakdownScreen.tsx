@@ -6,10 +6,10 @@ import { StackScreen } from "components/layout/StackScreen"
 import { List } from "components/lists/List"
 import { EmptyReport } from "components/reports/EmptyReport"
 import { useReportFilters } from "components/reports/useReportFilters"
+import compact from "lodash/compact"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useGetReportQuery } from "services/api/reports"
-import { joinDetails } from "utils/joinDetails"
 
 import { BREAKDOWNS, listBreakdownItems } from "../breakdownItems"
 import { BreakdownRow } from "../components/BreakdownRow"
@@ -30,7 +30,7 @@ export function BreakdownScreen({
   return (
     <StackScreen
       title={t("reports.breakdowns.screenTitle", { label })}
-      subtitle={joinDetails(formatPeriod(filters), filterDescription)}
+      subtitle={compact([formatPeriod(filters), filterDescription]).join("\n")}
     >
       {breakdown === "employee" ? (
         <EmployeeCostList />

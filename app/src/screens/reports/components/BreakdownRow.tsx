@@ -34,9 +34,9 @@ export function BreakdownRow({ item }: { item: BreakdownItem }): ReactElement {
       title={name}
       subtitle={joinDetails(
         hasSeveralCompanies && item.companyName,
-        item.registration &&
-          t("common.registration", { registration: item.registration }),
-        formatCount(item.orderCount, "order")
+        item.registration
+          ? t("common.registration", { registration: item.registration })
+          : formatCount(item.orderCount, "order")
       )}
       totalCents={totalCents}
       onPress={() => openOrders(name, item.orderFilters)}

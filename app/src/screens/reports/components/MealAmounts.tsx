@@ -6,7 +6,6 @@ import { Text } from "components/display/Text"
 import { MealMark } from "components/reports/MealMark"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import { layout } from "styles/layout"
 import { spacing } from "styles/tokens"
 
 /** A column for each meal, with its quantity above its cost. */
@@ -18,10 +17,10 @@ export function MealAmounts({
       {MEALS.map((meal) => {
         const { quantity, totalCents } = byMeal[meal]
         return (
-          <View key={meal} style={layout.fill}>
+          <View key={meal} style={styles.column}>
             <View style={styles.quantity}>
               <MealMark meal={meal} size={8} />
-              <Text variant="small" color="textSecondary" style={layout.shrink}>
+              <Text variant="small" color="textSecondary">
                 {formatCount(quantity, meal)}
               </Text>
             </View>
@@ -38,8 +37,12 @@ export function MealAmounts({
 const styles = StyleSheet.create({
   columns: {
     flexDirection: "row",
-    gap: spacing.xs,
+    flexWrap: "wrap",
+    rowGap: spacing.xs,
     marginVertical: spacing.xs,
+    marginRight: -spacing.sm,
   },
+  // A column whose amount does not fit moves to the next line.
+  column: { flexGrow: 1, minWidth: "33.3%", paddingRight: spacing.sm },
   quantity: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
 })

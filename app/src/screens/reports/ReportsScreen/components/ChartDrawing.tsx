@@ -47,7 +47,7 @@ export function ChartDrawing({
           </Text>
         </G>
       ))}
-      {chart.columns.map(({ centerX, label, segments }, index) => (
+      {chart.columns.map(({ centerX, segments, label, labelX }, index) => (
         <G key={index}>
           {segments.map((segment) => (
             <Rect
@@ -68,7 +68,7 @@ export function ChartDrawing({
           ))}
           {label !== null && (
             <Text
-              x={centerX}
+              x={labelX}
               y={height - fontSize / 2}
               textAnchor="middle"
               {...labelProps}

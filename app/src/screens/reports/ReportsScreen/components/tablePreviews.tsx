@@ -1,7 +1,7 @@
 import type { Report } from "@matula/domain/reports/schemas"
 import { useNavigation } from "@react-navigation/native"
 import { Button } from "components/controls/Button"
-import { QueryContent } from "components/feedback/QueryContent"
+import { SectionContent } from "components/feedback/SectionContent"
 import { renderDatedOrder } from "components/orders/OrderList"
 import { useReportFilters } from "components/reports/useReportFilters"
 import { useOpenOrderList } from "hooks/useOpenOrderList"
@@ -78,7 +78,7 @@ export function BreakdownPreview({
 export function EmployeePreview({ report }: { report: Report }): ReactElement {
   const query = useListEmployeeCostsInfiniteQuery(useReportFilters().filters)
   return (
-    <QueryContent query={query}>
+    <SectionContent query={query}>
       {({ pages: [firstPage] }) => (
         <BreakdownPreview
           report={report}
@@ -86,7 +86,7 @@ export function EmployeePreview({ report }: { report: Report }): ReactElement {
           items={firstPage?.items.map(toEmployeeItem) ?? []}
         />
       )}
-    </QueryContent>
+    </SectionContent>
   )
 }
 
@@ -96,7 +96,7 @@ export function OrderPreview({ report }: { report: Report }): ReactElement {
   const query = useListOrdersInfiniteQuery(filters)
   const openOrderList = useOpenOrderList()
   return (
-    <QueryContent query={query}>
+    <SectionContent query={query}>
       {({ pages: [firstPage] }) => (
         <TablePreview
           report={report}
@@ -105,6 +105,6 @@ export function OrderPreview({ report }: { report: Report }): ReactElement {
           onShowAll={() => openOrderList(t("orders.title"), filters)}
         />
       )}
-    </QueryContent>
+    </SectionContent>
   )
 }

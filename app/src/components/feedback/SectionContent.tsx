@@ -1,9 +1,10 @@
-import { Notice } from "components/feedback/Notice"
-import type { QueryState } from "components/feedback/QueryContent"
-import { Skeleton } from "components/feedback/Skeleton"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { getErrorMessage } from "services/http/errors"
+
+import { Notice } from "./Notice"
+import type { QueryState } from "./QueryContent"
+import { Skeleton } from "./Skeleton"
 
 type SectionContentProps<Data> = {
   query: QueryState<Data>
