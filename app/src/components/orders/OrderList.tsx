@@ -12,8 +12,6 @@ import { OrderRow } from "./OrderRow"
 type OrderListProps = {
   filters: OrderFilters
   emptyState: ReactElement
-  /** Scrolls with the list. */
-  header?: ReactElement
 }
 
 /** An order's row, below a heading when it is the first of its date. */
@@ -35,14 +33,12 @@ export function renderDatedOrder(
 export function OrderList({
   filters,
   emptyState,
-  header,
 }: OrderListProps): ReactElement {
   const query = useListOrdersInfiniteQuery(filters)
   return (
     <PagedList
       query={query}
       emptyState={emptyState}
-      ListHeaderComponent={header}
       renderItem={renderDatedOrder}
     />
   )
