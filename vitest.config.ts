@@ -1,31 +1,35 @@
+import { availableParallelism } from "node:os"
+
 import { defineConfig } from "vitest/config"
+
+// A worker opens up to 25 connections, and PostgreSQL's default limit is 100.
+const MAX_WORKERS = 3
 
 export default defineConfig({
   test: {
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKERS),
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 15_000 } },
     projects: [
-      { test: { name: "domain", dir: "domain/src", isolate: false } },
       {
+        extends: true,
+        test: { name: "domain", dir: "domain/src", isolate: false },
+      },
+      {
+        extends: true,
         test: {
           name: "server",
-          include: ["server/src/**/*.test.ts", "dev/server/**/*.test.ts"],
+          include: ["server/src/**/*.test.ts"],
           globalSetup: "server/src/testing/globalSetup.ts",
           setupFiles: "server/src/testing/setup.ts",
           isolate: false,
-          testTimeout: 60_000,
-          hookTimeout: 60_000,
-          expect: { poll: { timeout: 15_000 } },
         },
       },
+      { extends: true, test: { name: "dev", dir: "dev/server" } },
+      { extends: true, test: { name: "faults", dir: "e2e/faults" } },
       {
-        test: {
-          name: "faults",
-          dir: "e2e/faults",
-          testTimeout: 60_000,
-          hookTimeout: 60_000,
-          expect: { poll: { timeout: 15_000 } },
-        },
-      },
-      {
+        extends: true,
         test: {
           name: "android",
           dir: "e2e/android",

@@ -1,17 +1,38 @@
 import { ROLES } from "@matula/domain/access/roles"
 import { beforeAll, describe, expect, it, onTestFinished } from "vitest"
 
-import { createDatabase } from "../../../server/src/database/createDatabase"
+import {
+  createDatabase,
+  type Database,
+} from "../../../server/src/database/createDatabase"
 import { migrateDatabase } from "../../../server/src/database/migrateDatabase"
 import { insertSampleCompany } from "../../../server/src/testing/insertSampleCompany"
-import { db } from "../../../server/src/testing/testServer"
 import { testLogins } from "../../testLogins"
 import { createTemporaryDatabase } from "../databaseAdministration"
 import { migrateAndSeed } from "../prepareDevDatabase"
 
 const now = new Date("2027-01-08T09:00-03:00")
 
+async function openEmptyDatabase() {
+  const database = await createTemporaryDatabase()
+  const db = createDatabase(database.url)
+
+  async function dropDatabase() {
+    await db.destroy()
+    await database.drop()
+  }
+  return { db, dropDatabase }
+}
+
 describe("the seeded database", () => {
+  let db: Database
+
+  beforeAll(async () => {
+    const database = await openEmptyDatabase()
+    db = database.db
+    return database.dropDatabase
+  })
+
   beforeAll(() => migrateAndSeed(db, now), 300_000)
 
   it.each(ROLES)("has the test login of the %s role", async (role) => {
@@ -46,14 +67,10 @@ describe("the seeded database", () => {
 })
 
 it("refuses a database with a company that the seed did not create", async () => {
-  const database = await createTemporaryDatabase()
-  const otherDb = createDatabase(database.url)
-  onTestFinished(async () => {
-    await otherDb.destroy()
-    await database.drop()
-  })
-  await migrateDatabase(otherDb)
-  await insertSampleCompany(otherDb, now)
+  const { db, dropDatabase } = await openEmptyDatabase()
+  onTestFinished(dropDatabase)
+  await migrateDatabase(db)
+  await insertSampleCompany(db, now)
 
-  await expect(migrateAndSeed(otherDb, now)).rejects.toThrow("did not create")
+  await expect(migrateAndSeed(db, now)).rejects.toThrow("did not create")
 })
