@@ -1,32 +1,15 @@
 import { randomUUID } from "node:crypto"
 
 import type { OrderStatus, OrderType } from "@matula/domain/orders/enums"
-import type { Order } from "@matula/domain/orders/schemas"
 import { getToday } from "@matula/domain/time/localTime"
-import { addMinutes, clamp, min, parseISO } from "date-fns"
+import { parseISO } from "date-fns"
 
 import type { Database } from "../../../server/src/database/createDatabase"
 import { changeOrderStatus } from "../../../server/src/orders/changeOrderStatus"
 import { submitOrder } from "../../../server/src/orders/submitOrder"
-import { listStatusSteps } from "../../../server/src/testing/listStatusSteps"
+import { type OrderPlan, planOrderTimeline } from "./planOrderTimeline"
 import { generateChance, generateInteger } from "./random"
 import type { SeededTeam } from "./seedCompanies"
-
-const SUBMIT_TIMES: Record<OrderType, string> = {
-  field: "05:15",
-  office: "10:15",
-  lodging: "04:15",
-  dinner: "17:15",
-}
-
-/** The least and the most minutes since the previous step. */
-const STEP_MINUTES: Record<OrderStatus, [number, number]> = {
-  pending: [0, 20],
-  preparing: [2, 12],
-  ready: [35, 62],
-  picked_up: [5, 20],
-  cancelled: [2, 10],
-}
 
 const NOTES = [
   "Duas marmitas sem carne.",
@@ -37,24 +20,15 @@ const NOTES = [
 async function seedOrder(
   db: Database,
   team: SeededTeam,
-  { type, serviceDate, status }: Pick<Order, "type" | "serviceDate" | "status">,
+  plan: OrderPlan,
   now: Date
 ): Promise<void> {
-  // Today's orders stay between midnight and `now`, whatever the hour.
-  const midnight = parseISO(`${serviceDate}T00:00-03:00`)
-  const usualTime = parseISO(`${serviceDate}T${SUBMIT_TIMES[type]}-03:00`)
-  let instant = min([usualTime, addMinutes(now, -110)])
-
-  function advanceInstant(toStatus: OrderStatus): Date {
-    instant = addMinutes(instant, generateInteger(...STEP_MINUTES[toStatus]))
-    return clamp(instant, { start: midnight, end: now })
-  }
-
+  const { submittedAt, steps } = planOrderTimeline(plan, now)
   const submission = {
     draftId: randomUUID(),
     teamId: team.id,
-    type,
-    serviceDate,
+    type: plan.type,
+    serviceDate: plan.serviceDate,
     employeeIds: team.employeeIds.filter(
       (_, index) => index === 0 || generateChance(88)
     ),
@@ -64,15 +38,14 @@ async function seedOrder(
     db,
     team.supervisor,
     submission,
-    advanceInstant("pending")
+    submittedAt
   )
-  for (const { role, toStatus } of listStatusSteps(status)) {
+  for (const { role, toStatus, at } of steps) {
     const reason =
       toStatus === "cancelled" ? "Chuva forte: a equipe não saiu." : null
     const change = { expectedStatus: order.status, toStatus, reason }
-    const changedAt = advanceInstant(toStatus)
     order = await changeOrderStatus(db, team[role], order.id, change, {
-      now: () => changedAt,
+      now: () => at,
     })
   }
 }
