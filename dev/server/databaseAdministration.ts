@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto"
 
 import pg from "pg"
 
+import { ConfigError } from "../../server/src/config"
 import { getSiblingDatabaseUrl } from "./databaseUrl"
 
 export type TemporaryDatabase = {
@@ -16,7 +17,11 @@ export async function executeStatement(
   parameters: string[] = []
 ): Promise<pg.QueryResult> {
   const client = new pg.Client(getSiblingDatabaseUrl("postgres"))
-  await client.connect()
+  await client.connect().catch((cause: NodeJS.ErrnoException) => {
+    throw new ConfigError(
+      `Cannot use PostgreSQL at ${client.host}:${client.port} (${cause.message || cause.code}): start it, or set DATABASE_URL to its address.`
+    )
+  })
   try {
     return await client.query(statement, parameters)
   } finally {

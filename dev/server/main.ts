@@ -4,25 +4,15 @@ import { createServer as createViteServer } from "vite"
 
 import { buildServer } from "../../server/src/buildServer"
 import { systemClock } from "../../server/src/clock"
-import { ConfigError, parseConfig } from "../../server/src/config"
+import { type Config, ConfigError } from "../../server/src/config"
 import { registerJobs } from "../../server/src/jobs/registerJobs"
 import { testLogins } from "../testLogins"
 import { ConsoleMailer } from "./ConsoleMailer"
+import { createDevConfig } from "./createDevConfig"
 import { getDevDatabaseUrl } from "./databaseUrl"
 import { prepareDevDatabase } from "./prepareDevDatabase"
 
-// Loopback only: anyone who reaches this server can read every sign-in code.
-const HOST = "127.0.0.1"
-
-async function startApiServer(): Promise<string> {
-  const config = parseConfig({
-    DATABASE_URL: getDevDatabaseUrl(),
-    PORT: process.env.PORT,
-    SMTP_URL: "smtp://unused.invalid",
-    MAIL_FROM: "matula@matula.example",
-    SECRET_KEY: "development-only-secret-key-of-matula",
-    LOG_LEVEL: "warn",
-  })
+async function startApiServer(config: Config): Promise<string> {
   const db = await prepareDevDatabase(config.databaseUrl)
   const mailer = new ConsoleMailer()
   const context = { config, db, mailer, clock: systemClock }
@@ -30,27 +20,35 @@ async function startApiServer(): Promise<string> {
   registerJobs(server, context)
   server.get<{ Querystring: { email: string } }>(
     "/api/dev/code",
-    ({ query }) => ({
-      code: mailer.codesByEmail.get(query.email),
-    })
+    ({ query }) => ({ code: mailer.getLastCode(query.email) })
   )
-  return server.listen({ host: HOST, port: config.port })
+  const { host, port } = config
+  return server.listen({ host, port }).catch((cause: NodeJS.ErrnoException) => {
+    throw new ConfigError(
+      `Cannot listen on port ${port} (${cause.code}): stop the process that uses it, or set PORT to a free port.`,
+      { cause }
+    )
+  })
 }
 
-async function startWebServer(apiOrigin: string): Promise<string> {
+async function startWebServer(
+  host: string,
+  apiOrigin: string
+): Promise<string> {
   const server = await createViteServer({
     configFile: path.resolve("app/vite.config.mts"),
     root: path.resolve("dev/app"),
     clearScreen: false,
-    server: { host: HOST, proxy: { "/api": { target: apiOrigin, ws: true } } },
+    server: { host, proxy: { "/api": { target: apiOrigin, ws: true } } },
   })
   await server.listen()
   return String(server.resolvedUrls?.local[0])
 }
 
 try {
-  const apiOrigin = await startApiServer()
-  const webUrl = await startWebServer(apiOrigin)
+  const config = createDevConfig(getDevDatabaseUrl())
+  const apiOrigin = await startApiServer(config)
+  const webUrl = await startWebServer(config.host, apiOrigin)
   console.log(`\nMatula is running at ${webUrl} (API: ${apiOrigin}/api)`)
   console.log(
     "Test logins; tap one on the sign-in screen, or read its code here:"

@@ -48,16 +48,8 @@ export async function migrateAndSeed(db: Database, now: Date): Promise<void> {
 export async function prepareDevDatabase(
   databaseUrl: string
 ): Promise<Database> {
-  const { host, pathname } = new URL(databaseUrl)
-  try {
-    await createDatabaseIfMissing(decodeURIComponent(pathname.slice(1)))
-  } catch (cause) {
-    const { message, code } = cause as NodeJS.ErrnoException
-    throw new ConfigError(
-      `Cannot use PostgreSQL at ${host} (${message || code}): start it, or set DATABASE_URL to its address.`,
-      { cause }
-    )
-  }
+  const { pathname } = new URL(databaseUrl)
+  await createDatabaseIfMissing(decodeURIComponent(pathname.slice(1)))
   const db = createDatabase(databaseUrl)
   await migrateAndSeed(db, new Date())
   return db
