@@ -107,14 +107,8 @@ export default defineConfig(
   {
     files: ["**/*.{ts,tsx,mts}"],
     extends: [typescript.configs.recommended],
-    languageOptions: {
-      parserOptions: {
-        project: ["tsconfig.json", "app/tsconfig.json"],
-        tsconfigRootDir: import.meta.dirname,
-      },
-    },
+    // The rules that need type information are in .oxlintrc.json.
     rules: {
-      "@typescript-eslint/await-thenable": "error",
       "@typescript-eslint/explicit-function-return-type": [
         "error",
         { allowExpressions: true },
@@ -123,7 +117,6 @@ export default defineConfig(
         "error",
         { allowInterfaces: "with-single-extends" },
       ],
-      "@typescript-eslint/no-floating-promises": "error",
       "@typescript-eslint/no-non-null-assertion": "error",
       "@typescript-eslint/no-unused-vars": [
         "error",
