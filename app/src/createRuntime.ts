@@ -15,6 +15,7 @@ import { startRefreshPolicy } from "services/startRefreshPolicy"
 import { bindCacheToUser } from "store/bindCacheToUser"
 import { type AppStore, createStore } from "store/createStore"
 import { restoreSession } from "store/session/thunks"
+import { startPersistence } from "store/startPersistence"
 
 export type RuntimeOptions = {
   /** The server's address, ending in `/api`. */
@@ -44,10 +45,10 @@ export function createRuntime(options: RuntimeOptions): Runtime {
   const pushGateway =
     options.pushGateway ??
     createEventFeedGateway(apiUrl, () => httpClient.token)
-  const { store, rehydration } = createStore({ platformServices, httpClient })
+  const store = createStore({ platformServices, httpClient })
 
   async function startServices(): Promise<void> {
-    await rehydration
+    await startPersistence(store, platformServices.keyValueStorage)
     await store.dispatch(restoreSession())
     bindCacheToUser(store)
     startRefreshPolicy(store, network)

@@ -1,6 +1,6 @@
 import { combineReducers, type Reducer } from "@reduxjs/toolkit"
 import type { KeyValueStorage } from "platform/KeyValueStorage"
-import { type PersistConfig, persistReducer } from "redux-persist"
+import { FLUSH, type PersistConfig, persistReducer } from "redux-persist"
 import { api } from "services/api/api"
 
 import { connectionSlice } from "./connection/slice"
@@ -12,6 +12,8 @@ import { ratingDraftsSlice } from "./ratingDrafts/slice"
 import { reportFiltersSlice } from "./reportFilters/slice"
 import { seenRatingsSlice } from "./seenRatings/slice"
 import { sessionSlice } from "./session/slice"
+
+export const STORAGE_KEY_PREFIX = "matula:"
 
 const reducers = {
   api: api.reducer,
@@ -44,11 +46,16 @@ export function createRootReducer(
     // After a `timeout`, redux-persist would overwrite the state it has not read.
     const persistConfig = {
       storage,
-      keyPrefix: "matula:",
+      keyPrefix: STORAGE_KEY_PREFIX,
       timeout: 0,
       ...config,
     }
-    return persistReducer(persistConfig, reducer) as Reducer<State>
+    const reduceSlice = persistReducer(persistConfig, reducer) as Reducer<State>
+    return (state, action) => {
+      const nextState = reduceSlice(state, action)
+      // A flush returns a copy of the slice, which would look like a change.
+      return state && action.type === FLUSH ? state : nextState
+    }
   }
 
   return combineReducers({

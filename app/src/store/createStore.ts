@@ -6,8 +6,6 @@ import {
   type UnknownAction,
 } from "@reduxjs/toolkit"
 import type { PlatformServices } from "platform/PlatformServices"
-import { AppState } from "react-native"
-import { persistStore } from "redux-persist"
 import { api } from "services/api/api"
 import type { HttpClient } from "services/http/HttpClient"
 
@@ -28,11 +26,8 @@ export type AppThunk<Result> = ThunkAction<
 export type AppDispatch = ThunkDispatch<RootState, ThunkServices, UnknownAction>
 export type AppStore = { dispatch: AppDispatch } & EnhancedStore<RootState>
 
-export function createStore(services: ThunkServices): {
-  store: AppStore
-  rehydration: Promise<void>
-} {
-  const store = configureStore({
+export function createStore(services: ThunkServices): AppStore {
+  return configureStore({
     reducer: createRootReducer(services.platformServices.keyValueStorage),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
@@ -42,10 +37,4 @@ export function createStore(services: ThunkServices): {
         serializableCheck: false,
       }).concat(retainOfflineQueries, api.middleware),
   })
-  const rehydration = new Promise<void>((resolve) => {
-    const persistor = persistStore(store, null, resolve)
-    // Writes wait for timers, which pause in the background.
-    AppState.addEventListener("change", () => void persistor.flush())
-  })
-  return { store, rehydration }
 }

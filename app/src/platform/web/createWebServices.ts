@@ -5,13 +5,14 @@ import { createPhotos } from "./createPhotos"
 import { filePicker } from "./filePicker"
 import { preventUnload } from "./preventUnload"
 import { sharing } from "./sharing"
-import { keyValueStorage, tokenStorage } from "./storage"
+import { keyValueStorage, reloadOnTokenChange, tokenStorage } from "./storage"
 
 export function createWebServices(apiUrl: string): PlatformServices {
   const network = createNetworkMonitor(apiUrl)
   // In Chromium, NetInfo does not listen to these two events.
   addEventListener("online", network.probeServer)
   addEventListener("offline", network.probeServer)
+  reloadOnTokenChange()
 
   return {
     tokenStorage,
