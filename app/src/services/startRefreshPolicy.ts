@@ -5,8 +5,7 @@ import { selectIsOffline, updateConnection } from "store/connection/slice"
 import type { AppStore } from "store/createStore"
 import { observeStore } from "store/observeStore"
 
-import { TAGS } from "./api/api"
-import { refreshQueries } from "./api/refreshQueries"
+import { api, TAGS } from "./api/api"
 
 // Bounds the retries when the health probe succeeds but a query keeps failing.
 const MIN_REFRESH_INTERVAL_MS = 3000
@@ -17,7 +16,7 @@ export function startRefreshPolicy(
   network: NetworkMonitor
 ): void {
   const refreshScreen = throttle(
-    () => store.dispatch(refreshQueries(TAGS)),
+    () => store.dispatch(api.util.invalidateTags([...TAGS])),
     MIN_REFRESH_INTERVAL_MS
   )
 

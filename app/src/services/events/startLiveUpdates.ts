@@ -1,6 +1,5 @@
 import throttle from "lodash/throttle"
-import { type Tag, TAGS } from "services/api/api"
-import { refreshQueries } from "services/api/refreshQueries"
+import { api, type Tag, TAGS } from "services/api/api"
 import { selectIsOffline, updateConnection } from "store/connection/slice"
 import type { AppStore } from "store/createStore"
 import { observeStore } from "store/observeStore"
@@ -16,7 +15,7 @@ const REFRESH_INTERVAL_MS = 750
 export function startLiveUpdates(store: AppStore, gateway: PushGateway): void {
   const staleTags = new Set<Tag>()
   const refreshStaleTags = throttle(() => {
-    store.dispatch(refreshQueries([...staleTags]))
+    store.dispatch(api.util.invalidateTags([...staleTags]))
     staleTags.clear()
   }, REFRESH_INTERVAL_MS)
 

@@ -160,6 +160,20 @@ describe("reconnection", () => {
   })
 })
 
+it("refetches a query once when an event arrives during its request", async () => {
+  const { socket, store, api } = await startConnectedFeed()
+  const orderPath = `/orders/${ids.order}`
+  api.onGet(orderPath).withDelayInMs(1000).reply(200, buildOrder())
+  await jest.advanceTimersByTimeAsync(1000)
+  void store.dispatch(ordersApi.endpoints.getOrder.initiate(ids.order))
+  await jest.advanceTimersByTimeAsync(100)
+
+  socket.emitMessage(buildOrderEvent("order.updated", buildOrder()))
+  await jest.advanceTimersByTimeAsync(10_000)
+
+  expect(api.history.filter(({ url }) => url === orderPath)).toHaveLength(2)
+})
+
 it("refetches at most 3 times for 100 events in a second", async () => {
   const { socket, store, api } = await startConnectedFeed()
   const query = store.dispatch(ordersApi.endpoints.listOrders.initiate({}))
