@@ -5,6 +5,8 @@ import type {
   ReportQuery,
   SupplierStatement,
 } from "@matula/domain/reports/schemas"
+import type { QueryState } from "components/feedback/QueryContent"
+import { useIsScreenActive } from "hooks/useIsScreenActive"
 
 import { api } from "./api"
 import { type Cursor, cursorPaging } from "./paging"
@@ -34,8 +36,26 @@ const reportsApi = api.injectEndpoints({
   }),
 })
 
-export const {
-  useGetReportQuery,
-  useListEmployeeCostsInfiniteQuery,
-  useGetSupplierStatementQuery,
-} = reportsApi
+export const { useListEmployeeCostsInfiniteQuery } = reportsApi
+
+// Every order event invalidates these two aggregates. A hidden screen keeps its
+// data without a subscription, and refetches when it is shown again.
+const { getReport, getSupplierStatement } = reportsApi.endpoints
+
+export function useGetReportQuery(filters: ReportQuery): QueryState<Report> {
+  const skip = !useIsScreenActive()
+  return {
+    ...getReport.useQuerySubscription(filters, { skip }),
+    ...getReport.useQueryState(filters),
+  }
+}
+
+export function useGetSupplierStatementQuery(
+  filters: ReportQuery
+): QueryState<SupplierStatement> {
+  const skip = !useIsScreenActive()
+  return {
+    ...getSupplierStatement.useQuerySubscription(filters, { skip }),
+    ...getSupplierStatement.useQueryState(filters),
+  }
+}

@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native"
+import { openReports } from "screens/reports/__tests__/support"
 import type { AppStore } from "store/createStore"
 import { expireSession } from "store/session/slice"
 import { signIn, signOut } from "store/session/thunks"
@@ -8,6 +9,7 @@ import {
   buildId,
   buildMembership,
   buildOrder,
+  buildOrderEvent,
   buildPage,
   buildRoster,
   buildSession,
@@ -113,6 +115,30 @@ it("refreshes the screen on return to the foreground", async () => {
   await returnToForeground()
 
   expect(await findPerson(/Bruno/)).toBeOnTheScreen()
+})
+
+describe("a report in a hidden tab", () => {
+  async function emitEventWhileHidden() {
+    const { api, emitMessages } = await openReports()
+    await pressControl("tab", "Funcionários")
+    api.resetHistory()
+    await emitMessages(buildOrderEvent("order.created", buildOrder()))
+    return api
+  }
+
+  it("is not refetched on an order event", async () => {
+    const api = await emitEventWhileHidden()
+
+    expect(api.history.map(({ url }) => url)).not.toContain("/reports")
+  })
+
+  it("is refetched when its tab is shown", async () => {
+    const api = await emitEventWhileHidden()
+
+    await pressControl("tab", "Relatórios")
+
+    expect(api.history.map(({ url }) => url)).toContain("/reports")
+  })
 })
 
 describe("another user on the same phone", () => {
