@@ -56,6 +56,8 @@ export function Button({
 
   return (
     <Touchable
+      // Without a label, Android describes the button as "busy" from then on.
+      aria-label={trailingLabel ? `${label} ${trailingLabel}` : label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={handlePress}

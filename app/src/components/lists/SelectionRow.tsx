@@ -22,9 +22,13 @@ export function SelectionRow({
   hasDivider = true,
   ...contentProps
 }: SelectionRowProps): ReactElement {
+  const { title, subtitle, children } = contentProps
+  const text = subtitle ? `${title} ${subtitle}` : title
   return (
     <Touchable
       role={role}
+      // Without a label, Android describes the row as "mixed" from then on.
+      aria-label={children ? undefined : text}
       aria-checked={isChecked}
       disabled={isLocked}
       onPress={() => onPress()}

@@ -37,11 +37,7 @@ export function TemplateCard(): ReactElement {
   }
 
   return (
-    <Touchable
-      aria-busy={isBusy}
-      disabled={isBusy}
-      onPress={() => startSharing(shareTemplate)}
-    >
+    <Touchable disabled={isBusy} onPress={() => startSharing(shareTemplate)}>
       <Card variant="outlined" style={styles.rowCard}>
         <RowContent
           title={t("imports.template.action")}
