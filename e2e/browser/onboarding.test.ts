@@ -5,6 +5,7 @@ import {
   getVisibleText,
   openTab,
   selectPeople,
+  signInAsUser,
   submitDraft,
   tapButton,
 } from "../support/actions"
@@ -65,13 +66,18 @@ async function completeChecklist(page: Page) {
 
 test("a company made by create_company reaches a picked-up order through the screens", async ({
   backend,
-  openAppAs,
+  openApp,
 }) => {
+  async function signInOnNewDevice({ email }: { email: string }) {
+    const page = await openApp()
+    await signInAsUser(page, backend, email)
+    return page
+  }
   await sql`SELECT create_company('Agro Norte', '11.444.777/0001-61', ${admin.email}, 'Paula Azevedo')`.execute(
     backend.db
   )
 
-  const adminPage = await openAppAs(admin)
+  const adminPage = await signInOnNewDevice(admin)
   await completeChecklist(adminPage)
   await expect(getVisibleText(adminPage, /^Tudo pronto/)).toBeVisible()
   await expect(adminPage.getByText("Prepare o primeiro pedido")).toHaveCount(0)
@@ -80,12 +86,12 @@ test("a company made by create_company reaches a picked-up order through the scr
     getVisibleText(adminPage, "Marcos Teixeira · 1 pessoa")
   ).toBeVisible()
 
-  const supervisorPage = await openAppAs(supervisor)
+  const supervisorPage = await signInOnNewDevice(supervisor)
   await selectPeople(supervisorPage, 1)
   await submitDraft(supervisorPage)
   await tapButton(supervisorPage, "Acompanhar pedido")
 
-  const restaurantPage = await openAppAs(restaurantUser)
+  const restaurantPage = await signInOnNewDevice(restaurantUser)
   await tapButton(restaurantPage, "Iniciar preparo")
   await tapButton(restaurantPage, "Marcar como pronto")
   await tapButton(supervisorPage, "Confirmar retirada")

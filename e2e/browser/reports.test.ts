@@ -13,9 +13,9 @@ import { createOrder } from "../support/api"
 import { expect, test } from "../support/fixtures"
 import type { Backend } from "../support/startBackend"
 
-const lastMonth = resolvePeriod("lastMonth", getToday(new Date()))
-const firstDate = lastMonth.startDate
-const secondDate = addCalendarDays(firstDate, 1)
+function getLastMonth() {
+  return resolvePeriod("lastMonth", getToday(new Date()))
+}
 
 function getMorning(date: string) {
   return new Date(`${date}T05:30:00-03:00`)
@@ -38,6 +38,7 @@ async function createOrdersAcrossPriceChange(
   backend: Backend,
   company: SampleCompany
 ) {
+  const firstDate = getLastMonth().startDate
   const pricesByDate = {
     [addCalendarDays(firstDate, -1)]: 1990,
     [firstDate]: 2200,
@@ -72,6 +73,8 @@ test("the exported CSV's totals per meal and per day match the orders", async ({
   company,
   openAppAs,
 }) => {
+  const { startDate: firstDate, endDate } = getLastMonth()
+  const secondDate = addCalendarDays(firstDate, 1)
   const at = getMorning(firstDate)
   await createOrder(backend, company, { at })
   await createOrder(backend, company, { at, type: "dinner" })
@@ -86,7 +89,7 @@ test("the exported CSV's totals per meal and per day match the orders", async ({
 
   const records = parse(bytes, { bom: true, columns: true, delimiter: ";" })
   await expect(getVisibleText(page, "Custo total · 3 pedidos")).toBeVisible()
-  expect(fileName).toBe(`custo-por-dia_${firstDate}_a_${lastMonth.endDate}.csv`)
+  expect(fileName).toBe(`custo-por-dia_${firstDate}_a_${endDate}.csv`)
   expect(records.slice(0, 3)).toMatchObject([
     { Data: formatDate(firstDate), "Custo total": "353,50" },
     { Data: formatDate(secondDate), "Custo total": "213,50" },

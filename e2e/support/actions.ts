@@ -18,7 +18,7 @@ export function getVisibleText(scope: Page | Locator, text: string | RegExp) {
 
 export async function signInAsUser(
   page: Page,
-  { smtp }: Pick<Backend, "smtp">,
+  { smtp }: { smtp: Pick<Backend["smtp"], "getLastCode"> },
   email: string
 ) {
   await page.getByRole("textbox", { name: "E-mail" }).fill(email)

@@ -3,6 +3,21 @@ import which from "which"
 
 const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"]
 
+const DISABLED_FEATURES = [
+  // Each window would render these address bar pop-ups, at a second of CPU time.
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxPopup",
+  // `--disable-features` replaces Playwright's own list, which has these.
+  "AimEnabled",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "HttpsUpgrades",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+]
+
 /** Resolves to loopback. Like a LAN address, it is not a secure context. */
 export const INSECURE_HOSTNAME = "matula.test"
 
@@ -27,6 +42,7 @@ export function getLaunchOptions(): LaunchOptions {
   return {
     executablePath,
     args: [
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       "--disable-gpu",
       "--disable-quic",
       "--no-proxy-server",

@@ -10,21 +10,32 @@ import {
   insertSampleCompany,
   type SampleCompany,
 } from "../../server/src/testing/insertSampleCompany"
-import { signInAsUser } from "./actions"
 import { type Backend, startBackend } from "./startBackend"
+import { storeSession } from "./storeSession"
+import { waitUntilDateIsStable } from "./waitUntilDateIsStable"
 
 // Chromium itself logs every refused request and lost connection.
 const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/
 
 type TestFixtures = {
+  /** Keeps a test from running across midnight. */
+  stableDate: void
   company: SampleCompany
-  /** Opens the app on a new device. A console error or warning fails the test. */
+  /** A new device. A console error or warning on it fails the test. */
+  createDevice: (options?: BrowserContextOptions) => Promise<BrowserContext>
+  /** Opens the app on a new device. */
   openApp: (options?: BrowserContextOptions) => Promise<Page>
-  /** `openApp`, then the real sign-in with the code from the e-mail. */
+  /** Opens the app on a new device where `user` is already signed in. */
   openAppAs: (
     user: { email: string },
     options?: BrowserContextOptions
   ) => Promise<Page>
+}
+
+async function openHomePage(context: BrowserContext) {
+  const page = await context.newPage()
+  await page.goto("/")
+  return page
 }
 
 export const test = baseTest.extend<TestFixtures, { backend: Backend }>({
@@ -38,11 +49,20 @@ export const test = baseTest.extend<TestFixtures, { backend: Backend }>({
     { scope: "worker" },
   ],
 
+  stableDate: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring.
+    async ({}, use, { timeout }) => {
+      await waitUntilDateIsStable(timeout)
+      await use()
+    },
+    { auto: true, timeout: 0 },
+  ],
+
   company: async ({ backend }, use) => {
     await use(await insertSampleCompany(backend.db, new Date()))
   },
 
-  openApp: async ({ browser, backend }, use) => {
+  createDevice: async ({ browser, backend }, use) => {
     const contexts: BrowserContext[] = []
     const problems: string[] = []
 
@@ -69,20 +89,22 @@ export const test = baseTest.extend<TestFixtures, { backend: Backend }>({
           )
         )
       )
-      const page = await context.newPage()
-      await page.goto("/")
-      return page
+      return context
     })
 
     await Promise.all(contexts.map((context) => context.close()))
     expect(problems).toEqual([])
   },
 
-  openAppAs: async ({ openApp, backend }, use) => {
+  openApp: async ({ createDevice }, use) => {
+    await use(async (options) => openHomePage(await createDevice(options)))
+  },
+
+  openAppAs: async ({ createDevice, backend }, use) => {
     await use(async ({ email }, options) => {
-      const page = await openApp(options)
-      await signInAsUser(page, backend, email)
-      return page
+      const context = await createDevice(options)
+      await storeSession(context, backend, email)
+      return openHomePage(context)
     })
   },
 })
