@@ -2,7 +2,7 @@ import { availableParallelism } from "node:os"
 
 import { defineConfig } from "vitest/config"
 
-// A worker opens up to 25 connections, and PostgreSQL's default limit is 100.
+// A worker has up to three pools of 10; PostgreSQL allows 100 connections.
 const MAX_WORKERS = 3
 
 export default defineConfig({

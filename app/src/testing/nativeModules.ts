@@ -1,7 +1,7 @@
 import { NativeModules } from "react-native"
 
 /**
- * The native halves of four libraries, so that their JavaScript, argument
+ * The native halves of the libraries, so that their JavaScript, argument
  * validation included, runs in Jest. Import this file before the library.
  */
 const eventEmitter = { addListener: jest.fn(), removeListeners: jest.fn() }
@@ -24,6 +24,7 @@ Object.assign(NativeModules, {
   },
   RNBackgroundActions: { ...eventEmitter, start: jest.fn(), stop: jest.fn() },
   RNCNetInfo: { ...eventEmitter, getCurrentState: jest.fn() },
+  RNDocumentPicker: { pick: jest.fn() },
   RNKeychainManager: {
     getConstants: () => ({}),
     getGenericPasswordForOptions: jest.fn(),

@@ -11,6 +11,9 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   ...jest.requireActual("@gorhom/bottom-sheet/mock"),
 }))
 
+// React captures a stack for every element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10
+
 setUpTests()
 configure({ asyncUtilTimeout: 5000 })
 

@@ -1,16 +1,11 @@
+import "testing/nativeModules"
+
 import { readFile } from "@dr.pogodin/react-native-fs"
 import { NativeModules } from "react-native"
 
 import { filePicker } from "../filePicker"
 
 jest.mock("@dr.pogodin/react-native-fs", () => ({ readFile: jest.fn() }))
-// The library's own JavaScript runs, over a mock of its native module.
-jest.mock("@react-native-documents/picker", () => {
-  jest.requireActual("react-native").NativeModules.RNDocumentPicker = {
-    pick: jest.fn(),
-  }
-  return jest.requireActual("@react-native-documents/picker")
-})
 
 const pickNatively = jest.mocked(NativeModules.RNDocumentPicker.pick)
 const pickedDocument = {

@@ -1,5 +1,9 @@
 import type { Rating } from "@matula/domain/ratings/schemas"
 import { screen } from "@testing-library/react-native"
+import {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+} from "react-native-reanimated"
 import { pressButton, pressControl, pressHardwareBack } from "testing/actions"
 import { createFakeApi } from "testing/createFakeApi"
 import { RATING_PATH } from "testing/ratingActions"
@@ -10,6 +14,10 @@ import {
 } from "testing/ratingRecords"
 import { buildOrder, buildOrderEvent, buildPage } from "testing/records"
 import { renderApp } from "testing/renderApp"
+
+// The photo viewer's library passes dependency arrays that only the web needs,
+// which Reanimated reports in development builds.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error })
 
 function renderRestaurant(ratings: Rating[]) {
   const api = createFakeApi()
