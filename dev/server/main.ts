@@ -39,6 +39,8 @@ async function startWebServer(
     configFile: path.resolve("app/vite.config.mts"),
     root: path.resolve("dev/app"),
     clearScreen: false,
+    // With a cache, Vite finds a new import only when the page load fails on it.
+    optimizeDeps: { force: true },
     server: { host, proxy: { "/api": { target: apiOrigin, ws: true } } },
   })
   await server.listen()
