@@ -7,7 +7,7 @@ import type { Database } from "../database/createDatabase"
 import { lockCompany } from "../database/lockCompany"
 import { ApiError } from "../http/ApiError"
 import { describeEmployeeChange } from "./describeEmployeeChange"
-import { lockDestinationTeam } from "./lockDestinationTeam"
+import { requireDestinationTeam } from "./requireDestinationTeam"
 import { selectEmployees } from "./selectEmployees"
 
 /** Moves all of the employees to the team, or none. */
@@ -28,7 +28,7 @@ export function moveEmployees(
     if (employees.length < new Set(employeeIds).size) {
       throw new ApiError("not_found", { resource: "employee" })
     }
-    const team = await lockDestinationTeam(transaction, move, employees)
+    const team = await requireDestinationTeam(transaction, move, employees)
 
     const { numUpdatedRows } = await transaction
       .updateTable("employees")

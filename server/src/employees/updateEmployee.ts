@@ -6,7 +6,7 @@ import type { Database } from "../database/createDatabase"
 import { lockCompany } from "../database/lockCompany"
 import { describeEmployeeChange } from "./describeEmployeeChange"
 import { getEmployee } from "./getEmployee"
-import { lockDestinationTeam } from "./lockDestinationTeam"
+import { requireDestinationTeam } from "./requireDestinationTeam"
 import { requireUniqueRegistration } from "./requireUniqueRegistration"
 
 export async function updateEmployee(
@@ -23,8 +23,12 @@ export async function updateEmployee(
     await lockCompany(transaction, companyId)
     const before = await getEmployee(transaction, scope, employeeId)
     const requested = { ...before, ...update }
-    const team = await lockDestinationTeam(transaction, requested, [requested])
-    await requireUniqueRegistration(transaction, requested)
+    const team = await requireDestinationTeam(transaction, requested, [
+      requested,
+    ])
+    if (requested.registration !== before.registration) {
+      await requireUniqueRegistration(transaction, requested)
+    }
 
     const { teamId, fullName, registration, active } = requested
     await transaction

@@ -2,10 +2,10 @@ import type { Database } from "../database/createDatabase"
 import { ApiError } from "../http/ApiError"
 
 /**
- * Returns the team that `employees` are put into, and keeps it from being
- * deactivated until `transaction` ends. An inactive team takes no active employee.
+ * Returns the team that `employees` are put into. An inactive team takes no
+ * active employee. The caller holds `lockCompany`.
  */
-export async function lockDestinationTeam(
+export async function requireDestinationTeam(
   transaction: Database,
   { companyId, teamId }: { companyId: string; teamId: string },
   employees: { active: boolean }[]
@@ -15,7 +15,6 @@ export async function lockDestinationTeam(
     .select(["name", "active"])
     .where("companyId", "=", companyId)
     .where("id", "=", teamId)
-    .forShare()
     .executeTakeFirst()
   if (!team) {
     throw new ApiError("not_found", { resource: "team", id: teamId })
