@@ -7,6 +7,7 @@ import { closeServer } from "./http/closeServer"
 import { registerWebApp } from "./http/registerWebApp"
 import { registerJobs } from "./jobs/registerJobs"
 import { createSmtpMailer } from "./mail/createSmtpMailer"
+import { restrictImageDecoders } from "./media/encodePhoto"
 
 const WEB_APP_DIRECTORY = new URL("../../app/dist", import.meta.url)
 
@@ -19,6 +20,7 @@ function waitForStopSignal(): Promise<NodeJS.Signals> {
 }
 
 async function runServer(): Promise<void> {
+  restrictImageDecoders()
   const config = parseConfig(process.env)
   const db = createDatabase(config.databaseUrl)
   await migrateDatabase(db)

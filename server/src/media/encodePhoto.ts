@@ -7,6 +7,7 @@ import sharp from "sharp"
 
 import { ApiError } from "../http/ApiError"
 
+const ACCEPTED_FORMATS = ["jpeg", "png", "webp"]
 const THUMBNAIL_EDGE_PIXELS = 320
 
 export type EncodedPhoto = {
@@ -16,7 +17,10 @@ export type EncodedPhoto = {
   height: number
 }
 
-/** Leaves only the JPEG, PNG and WebP decoders enabled in this process. */
+/**
+ * Disables the decoders of other formats, so that they never parse an upload's
+ * header. It affects the whole process, so the entry point calls it.
+ */
 export function restrictImageDecoders(): void {
   sharp.block({ operation: ["VipsForeignLoad"] })
   sharp.unblock({
@@ -40,7 +44,12 @@ export async function encodePhoto(file: Buffer): Promise<EncodedPhoto> {
   // The default `failOn` also refuses the harmless warnings that the JPEG files
   // of some phones cause. The pixel limit is checked below, from the header.
   const image = sharp(file, { failOn: "error", limitInputPixels: false })
-  const { width, height } = await image.metadata().catch(throwUnreadableError)
+  const { format, width, height } = await image
+    .metadata()
+    .catch(throwUnreadableError)
+  if (!ACCEPTED_FORMATS.includes(format)) {
+    throw new ApiError("photo_unreadable", {})
+  }
   if (width * height > MAX_PHOTO_PIXELS) {
     throw new ApiError("photo_resolution_too_high", { width, height })
   }

@@ -4,7 +4,7 @@ import { photoQuerySchema, photoSchema } from "@matula/domain/media/schemas"
 
 import type { ApiServer, ServerContext } from "../context"
 import { deleteUpload } from "./deleteUploads"
-import { encodePhoto, restrictImageDecoders } from "./encodePhoto"
+import { encodePhoto } from "./encodePhoto"
 import { getPhotoContent } from "./getPhotoContent"
 import { insertPhoto } from "./insertPhoto"
 import { PhotoUrlSigner } from "./PhotoUrlSigner"
@@ -15,7 +15,6 @@ export async function registerMediaRoutes(
   { config, db, clock }: ServerContext
 ): Promise<void> {
   const signer = new PhotoUrlSigner(config.secretKey, clock)
-  restrictImageDecoders()
   await api.register(fastifyMultipart)
 
   api.post(
