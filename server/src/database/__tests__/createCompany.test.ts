@@ -41,11 +41,30 @@ it("refuses a CNPJ that is registered with other punctuation", async () => {
   )
 })
 
-it("refuses an invalid administrator e-mail", async () => {
-  await expect(createCompany("45.723.174/0001-10", "paula")).rejects.toThrow(
+it.each([
+  "paula",
+  "paula.@araguaia.example",
+  "paula..azevedo@araguaia.example",
+])("refuses the e-mail %s, which could not sign in", async (email) => {
+  await expect(createCompany("45.723.174/0001-10", email)).rejects.toThrow(
     "admin_email must be an e-mail address"
   )
 })
+
+it.each([
+  [" ", "Paula", "company_name must have 1 to 120 characters"],
+  ["Araguaia", "", "admin_name must have 1 to 120 characters"],
+  [null, "Paula", "must not be null"],
+])(
+  "refuses the names %j and %j",
+  async (companyName, adminName, expectedMessage) => {
+    const statement = sql`
+    SELECT create_company(${companyName}, '45723174000110', 'paula@araguaia.example', ${adminName})
+  `
+
+    await expect(statement.execute(db)).rejects.toThrow(expectedMessage)
+  }
+)
 
 it("creates default settings without prices", async () => {
   const companyId = await createCompany("04.252.011/0001-10")

@@ -23,6 +23,15 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       normalized_email text := lower(trim(admin_email));
       new_company_id uuid;
     BEGIN
+      IF num_nulls(company_name, cnpj, admin_email, admin_name) > 0 THEN
+        RAISE 'company_name, cnpj, admin_email and admin_name must not be null';
+      END IF;
+      IF length(trim(company_name)) NOT BETWEEN 1 AND 120 THEN
+        RAISE 'company_name must have 1 to 120 characters, received "%"', company_name;
+      END IF;
+      IF length(trim(admin_name)) NOT BETWEEN 1 AND 120 THEN
+        RAISE 'admin_name must have 1 to 120 characters, received "%"', admin_name;
+      END IF;
       IF normalized_cnpj !~ '^[0-9A-Z]{12}[0-9]{2}$'
         OR normalized_cnpj = repeat(left(normalized_cnpj, 1), 14)
         OR right(normalized_cnpj, 2) <> calculate_cnpj_check_digit(left(normalized_cnpj, 12))
@@ -33,7 +42,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       IF EXISTS (SELECT FROM companies WHERE tax_id = normalized_cnpj) THEN
         RAISE 'A company with CNPJ "%" is already registered', cnpj;
       END IF;
-      IF normalized_email !~ '^[a-z0-9_''+.-]+@([a-z0-9-]+[.])+[a-z]{2,}$' THEN
+      -- The addresses that sign-in accepts.
+      IF normalized_email
+        !~ '^([a-z0-9_''+-]+[.]?)*[a-z0-9_+-]@([a-z0-9][a-z0-9-]*[.])+[a-z]{2,}$'
+      THEN
         RAISE 'admin_email must be an e-mail address, received "%"', admin_email;
       END IF;
 
