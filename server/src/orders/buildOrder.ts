@@ -35,6 +35,9 @@ function chooseSupplier(
   { suppliers, frontId, frontName }: SubmissionData,
   supplierId: OrderSubmission["supplierId"]
 ): CompanySupplier {
+  if (supplierId && !suppliers.some(({ id }) => id === supplierId)) {
+    throw new ApiError("not_found", { resource: "supplier", id: supplierId })
+  }
   const availableSuppliers = selectAvailableSuppliers(suppliers, frontId)
   const [firstSupplier] = availableSuppliers
   if (!firstSupplier) {
