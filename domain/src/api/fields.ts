@@ -18,6 +18,9 @@ export const dateSchema = z.iso
   .date(INVALID_DATE_MESSAGE)
   .regex(/^(19|2\d)/, INVALID_DATE_MESSAGE)
 
+/** ISO 8601 has a year 0000, which PostgreSQL rejects. */
+export const instantSchema = z.iso.datetime({ precision: 3 }).regex(/^[1-9]/)
+
 export const timeSchema = z.iso.time({
   precision: -1,
   error: "Informe um horário entre 00:00 e 23:59.",
@@ -35,6 +38,11 @@ export const nameSchema = z
   .overwrite(normalizeText)
   .min(1, "Informe o nome.")
   .max(MAX_NAME_LENGTH, `O nome pode ter até ${MAX_NAME_LENGTH} caracteres.`)
+
+/** Text that a payroll system or a spreadsheet may hold as a whole number. */
+export const textOrIntegerSchema = z
+  .union([z.string(), z.int()])
+  .transform(String)
 
 export const registrationSchema = z
   .string("Informe a matrícula.")

@@ -46,8 +46,9 @@ export function createFilterSchema<Value>(
 
 export const idFilterSchema = createFilterSchema(idSchema)
 
-export const booleanFilterSchema = z
-  .preprocess((value) => value || undefined, z.stringbool().optional())
+/** A filter with both values matches every row, as an omitted one does. */
+export const booleanFilterSchema = createFilterSchema(z.stringbool())
+  .transform((values) => (new Set(values).size === 1 ? values?.[0] : undefined))
   .optional()
 
 export const searchTextSchema = z

@@ -1,6 +1,11 @@
 import * as z from "zod"
 
-import { idSchema, nameSchema, registrationSchema } from "../api/fields"
+import {
+  idSchema,
+  nameSchema,
+  registrationSchema,
+  textOrIntegerSchema,
+} from "../api/fields"
 import {
   booleanFilterSchema,
   idFilterSchema,
@@ -49,12 +54,16 @@ export const employeeFieldsSchema = z.object({
 })
 export type EmployeeFields = z.infer<typeof employeeFieldsSchema>
 
-export const newEmployeeSchema = employeeFieldsSchema.extend({
+const employeeRequestSchema = employeeFieldsSchema.extend({
+  registration: textOrIntegerSchema.pipe(registrationSchema),
+})
+
+export const newEmployeeSchema = employeeRequestSchema.extend({
   companyId: idSchema,
 })
 export type NewEmployee = z.infer<typeof newEmployeeSchema>
 
-export const employeeUpdateSchema = employeeFieldsSchema
+export const employeeUpdateSchema = employeeRequestSchema
   .extend({ active: z.boolean() })
   .partial()
 export type EmployeeUpdate = z.infer<typeof employeeUpdateSchema>

@@ -1,6 +1,6 @@
 import * as z from "zod"
 
-import { idSchema } from "../api/fields"
+import { idSchema, textOrIntegerSchema } from "../api/fields"
 import { idFilterSchema, pageQuerySchema } from "../api/lists"
 import { formatNumber } from "../format/numbers"
 import { MAX_IMPORT_ROWS } from "../limits"
@@ -8,7 +8,6 @@ import { normalizeText } from "../text/normalizeText"
 
 const MAX_FILE_NAME_LENGTH = 255
 
-/** Blank and overlong values are valid here: they reject only their own row. */
 const importRowSchema = z.object({
   /** The row number that the spreadsheet program shows. */
   rowNumber: z.int().positive(),
@@ -17,6 +16,15 @@ const importRowSchema = z.object({
   teamName: z.string(),
 })
 export type ImportRow = z.infer<typeof importRowSchema>
+
+/** Blank and overlong cells are valid here: they reject only their own row. */
+const cellSchema = textOrIntegerSchema.nullish().transform((text) => text ?? "")
+
+const requestRowSchema = importRowSchema.extend({
+  registration: cellSchema,
+  fullName: cellSchema,
+  teamName: cellSchema,
+})
 
 /** One row past the limit is enough to refuse, so the rest are not validated. */
 function dropExcessRows(rows: unknown): unknown {
@@ -36,14 +44,14 @@ export const importRequestSchema = z.object({
   rows: z.preprocess(
     dropExcessRows,
     z
-      .array(importRowSchema)
+      .array(requestRowSchema)
       .min(1, "A planilha não tem nenhum funcionário.")
       .max(
         MAX_IMPORT_ROWS,
         `A planilha pode ter até ${formatNumber(MAX_IMPORT_ROWS)} linhas.`
       )
   ),
-  dryRun: z.boolean().optional(),
+  dryRun: z.boolean().nullish(),
 })
 export type ImportRequest = z.infer<typeof importRequestSchema>
 

@@ -1,3 +1,4 @@
+import { instantSchema } from "@matula/domain/api/fields"
 import type { Page } from "@matula/domain/api/lists"
 import type { AuditEntry, AuditQuery } from "@matula/domain/audit/schemas"
 import { sql } from "kysely"
@@ -14,11 +15,7 @@ import type { Database } from "../database/createDatabase"
 import { selectInstant } from "../database/selectInstant"
 import { createPage, decodeCursor } from "../http/pagination"
 
-// PostgreSQL has no year 0000.
-const sortKeySchema = z.object({
-  at: z.iso.datetime({ precision: 3 }).regex(/^[1-9]/),
-  id: z.int(),
-})
+const sortKeySchema = z.object({ at: instantSchema, id: z.int() })
 
 function matchEntriesAfter(cursor: string | undefined): Condition {
   if (!cursor) {

@@ -8,6 +8,7 @@ import Fastify, {
 import type { Config } from "../config"
 import { ApiError } from "./ApiError"
 import { handleError } from "./handleError"
+import { parseQueryString } from "./parseQueryString"
 import { serializeError } from "./serializeError"
 
 // Time to receive a request; a photo uploads slowly on a weak signal.
@@ -32,11 +33,15 @@ export function createHttpServer(config: Config): FastifyInstance {
     },
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: handleError,
+    routerOptions: { querystringParser: parseQueryString },
     trustProxy: config.trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
     // During shutdown, a request on a connection that is still open is served.
     return503OnClosing: false,
   })
+
+  // Many clients declare a JSON body on every request, and a DELETE has none.
+  server.addHttpMethod("DELETE", { hasBody: false, overrideExisting: true })
 
   // No HTTP timeout covers a connection after an upgrade request, so one that a
   // route answers normally would stay open. A WebSocket clears this timeout.

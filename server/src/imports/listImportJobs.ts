@@ -1,4 +1,4 @@
-import { idSchema } from "@matula/domain/api/fields"
+import { idSchema, instantSchema } from "@matula/domain/api/fields"
 import type { Page } from "@matula/domain/api/lists"
 import type {
   ImportJobQuery,
@@ -13,11 +13,7 @@ import type { Database } from "../database/createDatabase"
 import { createPage, decodeCursor } from "../http/pagination"
 import { selectImportJobs } from "./selectImportJobs"
 
-const sortKeySchema = z.object({
-  // ISO 8601 has a year 0000, which PostgreSQL rejects.
-  at: z.iso.datetime().regex(/^[1-9]/),
-  id: idSchema,
-})
+const sortKeySchema = z.object({ at: instantSchema, id: idSchema })
 
 function matchJobsAfter(cursor: string | undefined): Condition {
   if (!cursor) {

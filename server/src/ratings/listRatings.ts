@@ -1,4 +1,4 @@
-import { idSchema } from "@matula/domain/api/fields"
+import { idSchema, instantSchema } from "@matula/domain/api/fields"
 import type { Page } from "@matula/domain/api/lists"
 import type { RatingQuery } from "@matula/domain/ratings/schemas"
 import { sql } from "kysely"
@@ -13,7 +13,7 @@ import { matchOrderFilters } from "../orders/matchOrderFilters"
 import { matchCriterion } from "./matchCriterion"
 import { selectRatings, type StoredRating } from "./selectRatings"
 
-const sortKeySchema = z.object({ createdAt: z.iso.datetime(), id: idSchema })
+const sortKeySchema = z.object({ createdAt: instantSchema, id: idSchema })
 
 const latestFirst = sql`ratings.created_at DESC, ratings.id DESC`
 
@@ -22,7 +22,7 @@ function matchRatingsAfter(cursor: string | undefined): Condition {
     return sql`TRUE`
   }
   const { createdAt, id } = decodeCursor(cursor, sortKeySchema)
-  return sql`(ratings.created_at, ratings.id) < (${new Date(createdAt)}, ${id})`
+  return sql`(ratings.created_at, ratings.id) < (${createdAt}, ${id})`
 }
 
 function matchCompliance(isCompliant: boolean | undefined): Condition {
