@@ -58,6 +58,30 @@ test("an order in preparation cannot be cancelled", async ({
   expect(response.status).toBe(422)
 })
 
+test("the summary is copied outside a secure context", async ({
+  backend,
+  company,
+  openAppAs,
+}) => {
+  const order = await createOrder(backend, company)
+  const page = await openAppAs(company.supervisor, {
+    permissions: ["clipboard-read"],
+  })
+  await page.goto(`/pedidos/${order.id}`)
+  const clipboard = await page.evaluateHandle(() => navigator.clipboard)
+  await page.evaluate(
+    "delete Navigator.prototype.share; delete Navigator.prototype.clipboard"
+  )
+  await tapButton(page, "Compartilhar pedido")
+
+  await tapButton(page, "Resumo em texto")
+
+  await expect(page.getByText("Resumo copiado")).toBeVisible()
+  expect(await clipboard.evaluate((handle) => handle.readText())).toContain(
+    "7 pessoas: 7 cafés e 7 almoços"
+  )
+})
+
 test("a cancelled order leaves the restaurant's queue", async ({
   backend,
   company,

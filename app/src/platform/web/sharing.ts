@@ -1,3 +1,5 @@
+import copyToClipboard from "copy-to-clipboard"
+
 import type { Sharing } from "../Sharing"
 
 export const sharing: Sharing = {
@@ -10,7 +12,10 @@ export const sharing: Sharing = {
   },
   async shareText(text) {
     if (typeof navigator.share !== "function") {
-      await navigator.clipboard.writeText(text)
+      // `navigator.clipboard` is undefined over plain HTTP.
+      if (!(await copyToClipboard(text))) {
+        throw new Error("The browser refused to write text to the clipboard")
+      }
       return "copied"
     }
     try {
