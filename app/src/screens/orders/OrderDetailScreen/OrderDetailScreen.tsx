@@ -61,8 +61,7 @@ export function OrderDetailScreen({
               ListHeaderComponent={<OrderOverview order={order} />}
               onRefresh={query.refetch}
             />
-            {/* The key closes an open confirmation when the status changes. */}
-            <OrderActions key={order.status} order={order} />
+            <OrderActions order={order} />
             {shareSheet.isOpen && (
               <ShareOrderSheet order={order} onClose={shareSheet.close} />
             )}

@@ -5,10 +5,12 @@ import {
 } from "@matula/domain/orders/status"
 import { Footer } from "components/layout/Footer"
 import { AdvanceOrderButton } from "components/orders/AdvanceOrderButton"
+import { usePressGuard } from "components/orders/usePressGuard"
 import { RateMealButton } from "components/ratings/RateMealButton"
 import { useRatingRefusal } from "hooks/useRatingRefusal"
 import { useRoleInCompany } from "hooks/useRoleInCompany"
 import type { ReactElement } from "react"
+import { View } from "react-native"
 
 import { CallSupplierButton } from "./CallSupplierButton"
 import { CancelOrderButton } from "./CancelOrderButton"
@@ -21,6 +23,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement | null {
     role === "supervisor" && UNFINISHED_STATUSES.includes(order.status)
   const phone = canCall ? order.supplierPhone : null
   const canRate = useRatingRefusal(order) === null
+  const pressGuardStyle = usePressGuard(order.status)
 
   if (!nextStatus && !phone && !canRate) {
     return null
@@ -30,7 +33,9 @@ export function OrderActions({ order }: { order: Order }): ReactElement | null {
       {phone !== null && <CallSupplierButton phone={phone} />}
       {nextStatus === "cancelled" && <CancelOrderButton order={order} />}
       {nextStatus && nextStatus !== "cancelled" && (
-        <AdvanceOrderButton order={order} toStatus={nextStatus} />
+        <View style={pressGuardStyle}>
+          <AdvanceOrderButton order={order} toStatus={nextStatus} />
+        </View>
       )}
       {canRate && <RateMealButton orderId={order.id} />}
     </Footer>

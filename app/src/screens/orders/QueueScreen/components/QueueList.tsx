@@ -6,6 +6,7 @@ import { SectionTitle } from "components/display/SectionTitle"
 import { EmptyState } from "components/feedback/EmptyState"
 import { NotificationNotice } from "components/feedback/NotificationNotice"
 import { List } from "components/lists/List"
+import { usePressGuard } from "components/orders/usePressGuard"
 import { useClock } from "hooks/useClock"
 import { useCollapsedOrders } from "hooks/useCollapsedOrders"
 import { useSelectedCompany } from "hooks/useSelectedCompany"
@@ -54,10 +55,20 @@ export function QueueList({
     rows.push(...toOrderRows(earlier.orders))
   }
 
+  const pressGuardStyle = usePressGuard(
+    rows
+      .map((row) => (row.kind === "order" ? row.key + row.order.status : ""))
+      .join("")
+  )
+
   function renderRow(row: QueueRow): ReactElement {
     switch (row.kind) {
       case "order":
-        return <QueueCard order={row.order} />
+        return (
+          <View style={pressGuardStyle}>
+            <QueueCard order={row.order} />
+          </View>
+        )
       case "heading":
         return (
           <View style={styles.heading}>
