@@ -1,7 +1,7 @@
 import { formatNumber } from "@matula/domain/format/numbers"
 import { Touchable } from "components/controls/Touchable"
 import type { ReactElement } from "react"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet, View, type ViewStyle } from "react-native"
 import { type ColorName, sizes, spacing } from "styles/tokens"
 
 import { Caption } from "./Caption"
@@ -12,10 +12,17 @@ export type Figure = {
   /** The number 0 is dimmed. */
   value: number | string
   color?: ColorName
+  style?: ViewStyle
   onPress?: () => void
 }
 
-function FigureCell({ label, value, color, onPress }: Figure): ReactElement {
+function FigureCell({
+  label,
+  value,
+  color,
+  style,
+  onPress,
+}: Figure): ReactElement {
   const text = typeof value === "number" ? formatNumber(value) : value
   const accessibilityLabel = `${label}: ${text}`
   const content = (
@@ -30,12 +37,12 @@ function FigureCell({ label, value, color, onPress }: Figure): ReactElement {
     <Touchable
       aria-label={accessibilityLabel}
       onPress={onPress}
-      style={styles.button}
+      style={[styles.button, style]}
     >
       {content}
     </Touchable>
   ) : (
-    <View accessible role="group" aria-label={accessibilityLabel}>
+    <View accessible role="group" aria-label={accessibilityLabel} style={style}>
       {content}
     </View>
   )
