@@ -25,6 +25,14 @@ test("an unknown e-mail is told that the company grants access", async ({
   )
 })
 
+test("the code screen's URL asks for the e-mail first", async ({ openApp }) => {
+  const page = await openApp()
+
+  await page.goto("/entrar/codigo")
+
+  await expect(page.getByRole("textbox", { name: "E-mail" })).toBeVisible()
+})
+
 test("the session and the open screen survive a reload", async ({
   backend,
   company,

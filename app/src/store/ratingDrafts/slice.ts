@@ -58,9 +58,15 @@ export const ratingDraftsSlice = createSlice({
       state.byOrderId[orderId]?.draft ?? EMPTY_DRAFT,
     selectHasRatingDraft: (state, orderId: string): boolean =>
       orderId in state.byOrderId,
+    selectRatingDraftCount: (state, userId: string): number =>
+      Object.values(state.byOrderId).filter((entry) => entry.userId === userId)
+        .length,
   },
 })
 
 export const { saveRatingDraft, deleteRatingDraft } = ratingDraftsSlice.actions
-export const { selectRatingDraft, selectHasRatingDraft } =
-  ratingDraftsSlice.selectors
+export const {
+  selectRatingDraft,
+  selectHasRatingDraft,
+  selectRatingDraftCount,
+} = ratingDraftsSlice.selectors

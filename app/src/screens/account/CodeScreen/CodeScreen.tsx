@@ -7,7 +7,7 @@ import { TextField } from "components/forms/TextField"
 import { Footer } from "components/layout/Footer"
 import { ScrollBody } from "components/layout/ScrollBody"
 import { StackScreen } from "components/layout/StackScreen"
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { useVerifyCodeMutation } from "services/api/auth"
 import { getErrorMessage, hasErrorCode } from "services/http/errors"
@@ -25,12 +25,22 @@ export function CodeScreen(): ReactElement {
   const [code, setCode] = useState("")
   const [verifyCode, { isLoading, error }] = useVerifyCodeMutation()
 
+  // The screen's URL can be opened before any e-mail is typed.
+  useEffect(() => {
+    if (email === "") {
+      navigation.dispatch(StackActions.popTo("SignIn"))
+    }
+  }, [email, navigation])
+
   async function submitCode(submittedCode: string): Promise<void> {
-    const { data: session } = await verifyCode({ email, code: submittedCode })
-    if (session) {
-      await dispatch(signIn(session)).catch(() =>
+    const result = await verifyCode({ email, code: submittedCode })
+    if (result.data) {
+      await dispatch(signIn(result.data)).catch(() =>
         showErrorToast(t("account.code.storageFailed"))
       )
+    } else if (hasErrorCode(result.error, "invalid_code")) {
+      // A full field would drop the next code that is typed or pasted.
+      setCode("")
     }
   }
 

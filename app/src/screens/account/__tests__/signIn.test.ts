@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native"
 import { pressButton, pressControl, typeText } from "testing/actions"
 import { createFakeApi, listRequestBodies } from "testing/createFakeApi"
+import { createRatingApi, openRatingForm } from "testing/ratingActions"
 import { buildMembership, buildSession, ids } from "testing/records"
 import { advanceTime, renderApp } from "testing/renderApp"
 
@@ -39,6 +40,18 @@ it("sends the digits of a pasted code", async () => {
   expect(listRequestBodies(api, "/auth/verify")).toEqual([
     { email: "marcos@araguaia.example", code: "123456" },
   ])
+})
+
+it("clears the field after a wrong code", async () => {
+  const { api } = await renderApp({ api: createSignInApi() })
+  api
+    .onPost("/auth/verify")
+    .reply(401, { code: "invalid_code", message: "Incorreto.", details: {} })
+
+  await signInWithCode()
+
+  expect(screen.getByLabelText("Código")).toHaveDisplayValue("")
+  expect(screen.getByText("Incorreto.")).toBeOnTheScreen()
 })
 
 it.each([
@@ -113,6 +126,18 @@ it("deletes the drafts at sign-out", async () => {
   expect(
     await screen.findByRole("checkbox", { name: /Adriana/ })
   ).not.toBeChecked()
+})
+
+it("warns about an unsent rating before sign-out", async () => {
+  await renderApp({ role: "supervisor", api: createRatingApi() })
+  await openRatingForm()
+  await pressControl("radio", "Higiene: Conforme")
+  await pressButton("Voltar")
+  await pressControl("tab", "Perfil")
+
+  await pressButton("Sair")
+
+  expect(screen.getByText(/Há 1 rascunho não enviado/)).toBeOnTheScreen()
 })
 
 it("revokes and forgets the token at sign-out", async () => {

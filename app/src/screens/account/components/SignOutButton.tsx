@@ -7,6 +7,7 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { selectStartedDrafts } from "store/drafts/slice"
 import { useAppDispatch, useAppSelector } from "store/hooks"
+import { selectRatingDraftCount } from "store/ratingDrafts/slice"
 import { signOut } from "store/session/thunks"
 
 export function SignOutButton(): ReactElement {
@@ -14,7 +15,9 @@ export function SignOutButton(): ReactElement {
   const dispatch = useAppDispatch()
   const user = useCurrentUser()
   const draftCount = useAppSelector(
-    (state) => selectStartedDrafts(state, user.id).length
+    (state) =>
+      selectStartedDrafts(state, user.id).length +
+      selectRatingDraftCount(state, user.id)
   )
   const sheet = useDisclosure()
 
