@@ -51,9 +51,9 @@ test.describe("which order is this, and which orders had this person", () => {
     await openTab(page, "Relatórios")
     await tapButton(page, "Buscar pedido")
 
-    await expectSearchResult(page, "joao", /nº 1/)
-    await expectSearchResult(page, "nº 2", /nº 2/)
-    await expectSearchResult(page, "0298", /nº 1/)
+    await expectSearchResult(page, "joao", /nº\s1/)
+    await expectSearchResult(page, "nº 2", /nº\s2/)
+    await expectSearchResult(page, "0298", /nº\s1/)
   })
 
   test("a restaurant searches in History", async ({ company, openAppAs }) => {
@@ -61,7 +61,7 @@ test.describe("which order is this, and which orders had this person", () => {
     await openTab(page, "Histórico")
     await page.getByRole("radio", { name: "Pedidos" }).tap()
 
-    await expectSearchResult(page, "#2", /nº 2/)
+    await expectSearchResult(page, "#2", /nº\s2/)
   })
 })
 

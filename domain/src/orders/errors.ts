@@ -1,5 +1,6 @@
 import { defineError } from "../errors/defineError"
 import { formatDate } from "../format/dates"
+import { formatList } from "../format/formatList"
 import { orderStatusLabels } from "../format/labels"
 import { MAX_DAYS_AHEAD } from "../limits"
 import type { OrderStatus } from "./enums"
@@ -7,6 +8,22 @@ import type { OrderStatus } from "./enums"
 type RefusedPerson = { employeeId: string; fullName: string }
 
 export type DuplicatePerson = RefusedPerson & { conflictingOrderNumber: number }
+
+/** One sentence for each conflicting order. */
+function describeDuplicates(people: DuplicatePerson[]): string {
+  const orderNumbers = new Set(
+    people.map((person) => person.conflictingOrderNumber)
+  )
+  return [...orderNumbers]
+    .map((orderNumber) => {
+      const names = people
+        .filter((person) => person.conflictingOrderNumber === orderNumber)
+        .map((person) => person.fullName)
+      const verb = names.length === 1 ? "está" : "estão"
+      return `${formatList(names)} já ${verb} no pedido nº\u00a0${orderNumber}.`
+    })
+    .join(" ")
+}
 
 export const orderErrors = {
   draft_already_submitted: defineError<{
@@ -19,13 +36,7 @@ export const orderErrors = {
   ),
   duplicate_people: defineError<{ people: DuplicatePerson[] }>(
     409,
-    ({ people }) =>
-      people
-        .map(
-          (person) =>
-            `${person.fullName} já está no pedido nº ${person.conflictingOrderNumber}.`
-        )
-        .join(" ")
+    ({ people }) => describeDuplicates(people)
   ),
   inactive_employees: defineError<{ people: RefusedPerson[] }>(
     422,

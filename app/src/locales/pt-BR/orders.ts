@@ -1,9 +1,9 @@
 export const orders = {
   title: "Pedidos",
   historyTitle: "Histórico",
-  detailTitle: "Pedido nº {{orderNumber}}",
+  detailTitle: "Pedido nº\u00a0{{orderNumber}}",
   untitledDetail: "Pedido",
-  number: "nº {{orderNumber}}",
+  number: "nº\u00a0{{orderNumber}}",
   search: "Buscar nº, nome ou matrícula",
   overdue: "Atrasado",
   cost: "Custo",
@@ -27,14 +27,14 @@ export const orders = {
     call: "Ligar para o restaurante",
   },
   statusChanged: {
-    pending: "Pedido nº {{orderNumber}} enviado",
-    preparing: "Pedido nº {{orderNumber}} em preparo",
-    ready: "Pedido nº {{orderNumber}} pronto",
-    picked_up: "Pedido nº {{orderNumber}} retirado",
-    cancelled: "Pedido nº {{orderNumber}} cancelado",
+    pending: "Pedido nº\u00a0{{orderNumber}} enviado",
+    preparing: "Pedido nº\u00a0{{orderNumber}} em preparo",
+    ready: "Pedido nº\u00a0{{orderNumber}} pronto",
+    picked_up: "Pedido nº\u00a0{{orderNumber}} retirado",
+    cancelled: "Pedido nº\u00a0{{orderNumber}} cancelado",
   },
   cancellation: {
-    title: "Cancelar o pedido nº {{orderNumber}}?",
+    title: "Cancelar o pedido nº\u00a0{{orderNumber}}?",
     message:
       "O restaurante será avisado, e as pessoas ficam livres para outro pedido.",
     reason: "Motivo",

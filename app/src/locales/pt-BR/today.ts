@@ -12,7 +12,9 @@ export const today = {
   presentCount_other:
     "{{selectedCount, number}} de {{count, number}} presentes",
   repeatLast: "Repetir último",
-  alreadyOrdered: "Já está no pedido nº {{orderNumber}}",
+  alreadyOrdered: "Já está no pedido nº\u00a0{{orderNumber}}",
+  allOrdered_one: "Todos já estão no pedido nº\u00a0{{orderNumbers}}",
+  allOrdered_other: "Todos já estão nos pedidos nº\u00a0{{orderNumbers}}",
   leftTeam: "Não está mais nesta equipe",
   review: "Revisar pedido",
   selectPeople: "Marque os presentes",
@@ -48,9 +50,9 @@ export const today = {
     timePassed: "Este horário já passou. O pedido vai chegar atrasado.",
     note: "Observação para o restaurante",
     repeatedMeal_one:
-      "{{names}} já tem {{meals}} no pedido nº {{orderNumber}} ({{type}}).",
+      "{{names}} já tem {{meals}} no pedido nº\u00a0{{orderNumber}} ({{type}}).",
     repeatedMeal_other:
-      "{{names}} já têm {{meals}} no pedido nº {{orderNumber}} ({{type}}).",
+      "{{names}} já têm {{meals}} no pedido nº\u00a0{{orderNumber}} ({{type}}).",
     submit: "Enviar pedido",
   },
   failures: {

@@ -13,7 +13,7 @@ it("returns 409 naming every duplicate person and their order", async () => {
     employeeIds: company.employeeIds.slice(0, 1),
   })
   await createTestOrder(company, {
-    employeeIds: company.employeeIds.slice(1, 2),
+    employeeIds: company.employeeIds.slice(1, 3),
   })
 
   const response = await company.supervisor.post(
@@ -23,7 +23,7 @@ it("returns 409 naming every duplicate person and their order", async () => {
 
   expect(response.statusCode).toBe(409)
   expect(response.json().message).toBe(
-    "Adriana Conceição Lima já está no pedido nº 1. Antônio Carlos Souza já está no pedido nº 2."
+    "Adriana Conceição Lima já está no pedido nº\u00a01. Antônio Carlos Souza e Cícero Alves Pereira já estão no pedido nº\u00a02."
   )
 })
 

@@ -41,7 +41,7 @@ it("shares a text summary without the people's names", async () => {
   await pressButton(/Resumo em texto/)
 
   expect(sharing.shareText.mock.lastCall?.[0].split("\n")).toEqual([
-    "Pedido nº 1042 · Campo · Pendente",
+    "Pedido nº\u00a01042 · Campo · Pendente",
     "Florestal Araguaia",
     "Fazenda Boa Vista · Plantio 1",
     "Restaurante: Cantina do Cerrado",

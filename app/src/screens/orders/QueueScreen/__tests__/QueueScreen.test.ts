@@ -9,7 +9,7 @@ import {
   buildPage,
   ids,
 } from "testing/records"
-import { renderApp } from "testing/renderApp"
+import { advanceTime, renderApp } from "testing/renderApp"
 
 const STATUS_PATH = `/orders/${ids.order}/status`
 
@@ -52,11 +52,11 @@ it("sorts today's orders by status and time, before later dates", async () => {
   const cards = await screen.findAllByLabelText(/^Pedido nº/)
 
   expect(cards.map((card) => card.props["aria-label"])).toEqual([
-    "Pedido nº 4",
-    "Pedido nº 3",
-    "Pedido nº 5",
-    "Pedido nº 2",
-    "Pedido nº 1",
+    "Pedido nº\u00a04",
+    "Pedido nº\u00a03",
+    "Pedido nº\u00a05",
+    "Pedido nº\u00a02",
+    "Pedido nº\u00a01",
   ])
 })
 
@@ -114,17 +114,37 @@ it("sends the shown status as expectedStatus", async () => {
   ])
 })
 
+it.each([
+  [100, ["preparing"]],
+  [1000, ["preparing", "ready"]],
+])(
+  "on a second tap %i ms after a status change, has sent %j",
+  async (delayMs, expectedStatuses) => {
+    const orders = [buildOrder()]
+    const { api } = await renderQueue(orders)
+    await screen.findByText("Pendentes · 1")
+    orders[0] = buildOrder({ status: "preparing" })
+    api.onPost(STATUS_PATH).reply(200, orders[0])
+    await pressButton("Iniciar preparo")
+    await advanceTime(delayMs)
+
+    await pressButton("Marcar como pronto")
+
+    expect(
+      listRequestBodies(api, STATUS_PATH).map((body) => body.toStatus)
+    ).toEqual(expectedStatuses)
+  }
+)
+
 it("reloads the queue after a status conflict", async () => {
   const orders = [buildOrder()]
   const { api } = await renderQueue(orders)
   await screen.findByText("Pendentes · 1")
-  api
-    .onPost(STATUS_PATH)
-    .reply(409, {
-      code: "status_conflict",
-      message: "Pedido já atualizado",
-      details: {},
-    })
+  api.onPost(STATUS_PATH).reply(409, {
+    code: "status_conflict",
+    message: "Pedido já atualizado",
+    details: {},
+  })
   orders.pop()
 
   await pressButton("Iniciar preparo")
