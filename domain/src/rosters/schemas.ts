@@ -23,6 +23,8 @@ export const rosterSchema = z.object({
   lastOrders: z.array(
     z.object({
       type: z.enum(ORDER_TYPES),
+      serviceDate: z.string(),
+      supplierId: z.string(),
       employeeIds: z.array(z.string()),
     })
   ),

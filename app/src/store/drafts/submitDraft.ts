@@ -4,7 +4,7 @@ import { hasErrorCode } from "services/http/errors"
 import type { AppDispatch, AppThunk } from "store/createStore"
 
 import { addPeople, updateDraft } from "./editDraft"
-import { deleteDraft, type Draft } from "./slice"
+import { deleteDraft, type Draft, saveDraft } from "./slice"
 
 export type SentOrder = {
   order: Order
@@ -86,7 +86,7 @@ export function submitDraft(draft: Draft): AppThunk<Promise<SubmitOutcome>> {
       return { kind: draft.isUnconfirmed ? "unconfirmed" : "notSent" }
     }
 
-    dispatch(updateDraft(draft, { isUnconfirmed: true }))
+    dispatch(saveDraft({ ...draft, isUnconfirmed: true }))
     try {
       const { order, isEdited } = await requestOrder(dispatch, draft)
       const remainingCount = replaceDraft(dispatch, draft, order)

@@ -10,7 +10,7 @@ import type { Draft } from "store/drafts/slice"
 
 export type OrderEstimate = {
   quantities: OrderQuantities
-  /** Undefined when none is available, or until one of several is picked. */
+  /** The only one available, the draft's, or else that of the last order. */
   supplier: Roster["suppliers"][number] | undefined
   /** Null until the company saves its prices. */
   pricesCents: MealPrices | null
@@ -18,14 +18,17 @@ export type OrderEstimate = {
 
 /** The live summary. The server repeats it with the same domain functions. */
 export function estimateOrder(
-  { settings, suppliers }: Roster,
+  { settings, suppliers, lastOrders }: Roster,
   type: OrderType,
   draft: Draft | undefined
 ): OrderEstimate {
+  const supplierId =
+    draft?.supplierId ??
+    lastOrders.find((order) => order.type === type)?.supplierId
   const supplier =
     suppliers.length === 1
       ? suppliers[0]
-      : suppliers.find(({ id }) => id === draft?.supplierId)
+      : suppliers.find(({ id }) => id === supplierId)
   return {
     quantities: calculateOrderQuantities(
       draft?.people.length ?? 0,

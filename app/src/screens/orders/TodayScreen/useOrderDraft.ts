@@ -11,6 +11,8 @@ import {
 } from "store/drafts/slice"
 import { useAppDispatch, useAppSelector } from "store/hooks"
 
+import { findUsualType } from "./findUsualType"
+
 export type OrderDraft = {
   draftKey: DraftKey
   /** Undefined until the first edit. */
@@ -21,7 +23,7 @@ export type OrderDraft = {
   setPersonSelected: (person: DraftPerson, isSelected: boolean) => void
 }
 
-/** Opens on the type that has a draft, or else the first that the team uses. */
+/** Opens on the type that has a draft, or else on the team's usual type. */
 export function useOrderDraft(
   teamId: string,
   serviceDate: string,
@@ -35,9 +37,7 @@ export function useOrderDraft(
         selectDraft(state, { userId, teamId, serviceDate, type })?.people.length
     )
   )
-  const usualType = ORDER_TYPES.find((type) =>
-    roster.lastOrders.some((order) => order.type === type)
-  )
+  const usualType = findUsualType(roster.lastOrders, serviceDate)
   const [type, setType] = useState(startedType ?? usualType ?? "field")
 
   const draftKey = useMemo(

@@ -1,4 +1,6 @@
+import type { Roster } from "@matula/domain/rosters/schemas"
 import { screen } from "@testing-library/react-native"
+import * as selectionRowModule from "components/lists/SelectionRow"
 import { pressButton, pressControl, typeText } from "testing/actions"
 import { createFakeApi } from "testing/createFakeApi"
 import {
@@ -14,18 +16,28 @@ import { advanceTime, renderApp } from "testing/renderApp"
 
 const ROSTER_PATH = `/teams/${ids.team}/roster`
 
-/** José is in today's field order 1041, of the team Plantio 2. */
-function createApiWithReservation() {
+/** `employeeIds` are in today's field order 1041, of the team Plantio 2. */
+function createApiWithReservation(employeeIds = [people.jose.id]) {
   const api = createFakeApi()
   const reservation = {
     orderNumber: 1041,
     teamName: "Plantio 2",
     type: "field",
     meals: ["coffee", "lunch"],
-    employeeIds: [people.jose.id],
+    employeeIds,
   }
   api.onGet("/reservations").reply(200, { reservations: [reservation] })
   return api
+}
+
+function buildLastOrder(overrides: Partial<Roster["lastOrders"][number]>) {
+  return {
+    type: "field" as const,
+    serviceDate: "2027-01-07",
+    supplierId: ids.supplier,
+    employeeIds: [people.adriana.id],
+    ...overrides,
+  }
 }
 
 function findPerson(name: RegExp) {
@@ -42,6 +54,49 @@ it("updates the quantities and the cost with the selection", async () => {
   expect(screen.getByText("R$ 122,00")).toBeOnTheScreen()
 })
 
+it("re-renders no other person's row when one is toggled", async () => {
+  const renderRow = jest.spyOn(selectionRowModule, "SelectionRow")
+  await renderApp({ role: "supervisor" })
+  await findPerson(/João/)
+  renderRow.mockClear()
+
+  await pressControl("checkbox", /João/)
+
+  const titles = renderRow.mock.calls.map(([props]) => props.title)
+  expect(new Set(titles)).toEqual(
+    new Set(["Marcar todos", "João Batista Ramos"])
+  )
+})
+
+it("opens on a recent order type rather than one used months ago", async () => {
+  const api = createFakeApi()
+  const lastOrders = [
+    buildLastOrder({ type: "field", serviceDate: "2026-10-01" }),
+    buildLastOrder({ type: "office", serviceDate: "2027-01-07" }),
+  ]
+  api.onGet(ROSTER_PATH).reply(200, buildRoster({ lastOrders }))
+
+  await renderApp({ role: "supervisor", api })
+
+  expect(await screen.findByRole("radio", { name: "Escritório" })).toBeChecked()
+})
+
+it("preselects the last order's restaurant among several", async () => {
+  const api = createFakeApi()
+  const supplier = { id: buildId(30), name: "Dona Neide", pricesCents: null }
+  const roster = buildRoster({
+    suppliers: [...buildRoster().suppliers, supplier],
+    lastOrders: [buildLastOrder({ supplierId: supplier.id })],
+  })
+  api.onGet(ROSTER_PATH).reply(200, roster)
+  await renderApp({ role: "supervisor", api })
+  await pressButton("Repetir último")
+
+  await pressButton(/Revisar pedido/)
+
+  expect(screen.getByRole("radio", { name: "Dona Neide" })).toBeChecked()
+})
+
 it.each(["joao", "JOÃO", "0298"])("finds João with %s", async (searchText) => {
   await renderApp({ role: "supervisor" })
 
@@ -56,6 +111,19 @@ it("locks a person who is in another order of the same type", async () => {
   expect(
     await findPerson(/Já está no pedido nº 1041 · Plantio 2/)
   ).toBeDisabled()
+})
+
+it("leads to the order once the whole team is in it", async () => {
+  const api = createApiWithReservation(
+    Object.values(people).map(({ id }) => id)
+  )
+  await renderApp({ role: "supervisor", api })
+
+  await pressButton("Todos já estão no pedido nº 1041")
+
+  expect(api.history.get.map((request) => request.params)).toContainEqual(
+    expect.objectContaining({ orderNumber: [1041] })
+  )
 })
 
 it("selects all visible people, keeping hidden ones and skipping locked ones", async () => {
@@ -76,7 +144,7 @@ it("repeats the last order's people who are not locked", async () => {
   const employeeIds = [people.antonio.id, people.jose.id]
   api
     .onGet(ROSTER_PATH)
-    .reply(200, buildRoster({ lastOrders: [{ type: "field", employeeIds }] }))
+    .reply(200, buildRoster({ lastOrders: [buildLastOrder({ employeeIds })] }))
   await renderApp({ role: "supervisor", api })
   await findPerson(/Já está no pedido/)
 

@@ -118,6 +118,15 @@ it("retries an unconfirmed submit with the same draftId", async () => {
   expect(screen.getByText("Pedido nº 1042 enviado")).toBeOnTheScreen()
 })
 
+it("retries from Today's notice with the reviewed restaurant", async () => {
+  const { api } = await renderUnconfirmedDraft()
+  await pressHardwareBack()
+
+  await pressButton("Tentar novamente")
+
+  expect(listRequestBodies(api, "/orders")[1].supplierId).toBe(ids.supplier)
+})
+
 it("retries an unconfirmed submit after midnight with its own date", async () => {
   const { api } = await renderUnconfirmedDraft()
   jest.setSystemTime(new Date("2027-01-09T00:05:00-03:00"))

@@ -10,6 +10,7 @@ import { EmptyState } from "components/feedback/EmptyState"
 import { SearchField } from "components/forms/SearchField"
 import { List } from "components/lists/List"
 import { useDisclosure } from "hooks/useDisclosure"
+import uniq from "lodash/uniq"
 import SearchX from "lucide-react-native/icons/search-x"
 import Users from "lucide-react-native/icons/users"
 import { type ReactElement, useState } from "react"
@@ -24,6 +25,7 @@ import { useCandidates } from "../useCandidates"
 import { useOrderDraft } from "../useOrderDraft"
 import { useReservations } from "../useReservations"
 import { AddGuestButton } from "./AddGuestButton"
+import { AllOrderedFooter } from "./AllOrderedFooter"
 import { PersonRow } from "./PersonRow"
 import { PickupNotice } from "./PickupNotice"
 import { ReviewSheet } from "./ReviewSheet"
@@ -60,6 +62,11 @@ export function OrderBuilder({
     people
   )
   const estimate = estimateOrder(roster, draftKey.type, draft)
+  const conflicts = people.flatMap(
+    ({ id }) => conflictsByEmployeeId.get(id) ?? []
+  )
+  const isEveryoneOrdered =
+    people.length > 0 && conflicts.length === people.length
 
   const searchTerms = splitSearchTerms(searchText)
   const visibleCandidates = candidates.filter(({ searchKey }) =>
@@ -138,12 +145,19 @@ export function OrderBuilder({
           ) : null
         }
       />
-      <SummaryFooter
-        roster={roster}
-        estimate={estimate}
-        hasPeople={selectedIds.size > 0}
-        onReview={reviewSheet.open}
-      />
+      {isEveryoneOrdered && selectedIds.size === 0 ? (
+        <AllOrderedFooter
+          companyId={team.companyId}
+          orderNumbers={uniq(conflicts.map((conflict) => conflict.orderNumber))}
+        />
+      ) : (
+        <SummaryFooter
+          roster={roster}
+          estimate={estimate}
+          hasPeople={selectedIds.size > 0}
+          onReview={reviewSheet.open}
+        />
+      )}
       {reviewSheet.isOpen && draft && (
         <ReviewSheet
           draft={draft}
