@@ -3,7 +3,7 @@ import { IconButton } from "components/controls/IconButton"
 import { Icon } from "components/display/Icon"
 import Search from "lucide-react-native/icons/search"
 import X from "lucide-react-native/icons/x"
-import type { ReactElement } from "react"
+import { type ReactElement, startTransition, useOptimistic } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 import { spacing } from "styles/tokens"
@@ -22,13 +22,23 @@ export function SearchField({
   onChangeText,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation()
+  const [typedText, setTypedText] = useOptimistic(value)
+
+  // The typed character is painted first, and the results in a later frame.
+  function changeText(text: string): void {
+    startTransition(() => {
+      setTypedText(text)
+      onChangeText(text)
+    })
+  }
+
   const clearButton = (
     <View style={styles.clearButton}>
       <IconButton
         icon={X}
         color="textSecondary"
         accessibilityLabel={t("common.clearSearch")}
-        onPress={() => onChangeText("")}
+        onPress={() => changeText("")}
       />
     </View>
   )
@@ -36,14 +46,14 @@ export function SearchField({
     <TextField
       isLabelHidden
       label={placeholder}
-      value={value}
-      onChangeText={onChangeText}
+      value={typedText}
+      onChangeText={changeText}
       maxLength={MAX_NAME_LENGTH}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
       leading={<Icon icon={Search} color="textSecondary" size={18} />}
-      trailing={value !== "" && clearButton}
+      trailing={typedText !== "" && clearButton}
     />
   )
 }
