@@ -3,6 +3,7 @@ import type {
   ComplianceReport,
 } from "@matula/domain/ratings/schemas"
 import { useNavigation } from "@react-navigation/native"
+import { ExpandButton } from "components/controls/ExpandButton"
 import { TextButton } from "components/controls/TextButton"
 import { Caption } from "components/display/Caption"
 import { Card } from "components/display/Card"
@@ -10,7 +11,7 @@ import { SectionTitle } from "components/display/SectionTitle"
 import { SectionContent } from "components/feedback/SectionContent"
 import { useSelectedCompany } from "hooks/useSelectedCompany"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
-import type { ReactElement } from "react"
+import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 import { toRouteParams } from "screens/orders/FilteredOrdersScreen/routeParams"
@@ -19,6 +20,8 @@ import { layout } from "styles/layout"
 import { joinDetails } from "utils/joinDetails"
 
 import { ComplianceChart } from "./ComplianceChart"
+
+const COLLAPSED_CARD_COUNT = 4
 
 type SupplierCardProps = {
   compliance: ComplianceReport["bySupplier"][number]
@@ -71,6 +74,9 @@ export function SupplierComplianceSection({
 }): ReactElement {
   const { t } = useTranslation()
   const query = useGetComplianceQuery(filters)
+  const [isExpanded, setIsExpanded] = useState(false)
+  const supplierCount = query.currentData?.bySupplier.length ?? 0
+  const cardCount = isExpanded ? supplierCount : COLLAPSED_CARD_COUNT
   return (
     <View style={layout.stack}>
       <SectionTitle title={t("ratings.compliance.sectionTitle")} />
@@ -79,16 +85,29 @@ export function SupplierComplianceSection({
           bySupplier.length === 0 ? (
             <Caption>{t("ratings.compliance.empty")}</Caption>
           ) : (
-            bySupplier.map((compliance) => (
-              <SupplierCard
-                key={`${compliance.companyId}/${compliance.supplierId}`}
-                compliance={compliance}
-                filters={filters}
-              />
-            ))
+            bySupplier
+              .slice(0, cardCount)
+              .map((compliance) => (
+                <SupplierCard
+                  key={`${compliance.companyId}/${compliance.supplierId}`}
+                  compliance={compliance}
+                  filters={filters}
+                />
+              ))
           )
         }
       </SectionContent>
+      {supplierCount > COLLAPSED_CARD_COUNT && (
+        <ExpandButton
+          label={
+            isExpanded
+              ? t("ratings.compliance.showFewer")
+              : t("ratings.compliance.showAll", { supplierCount })
+          }
+          isExpanded={isExpanded}
+          onChange={setIsExpanded}
+        />
+      )}
     </View>
   )
 }

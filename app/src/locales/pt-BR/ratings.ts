@@ -39,6 +39,8 @@ export const ratings = {
     periodTitle: "Conformidade no período",
     sectionTitle: "Conformidade por restaurante",
     empty: "Nenhuma refeição foi avaliada no período.",
+    showAll: "Ver os {{supplierCount, number}} restaurantes",
+    showFewer: "Ver menos",
     open: "Ver avaliações",
     openLabel: "Ver avaliações: {{supplier}}",
   },
