@@ -1,13 +1,9 @@
-import { availableParallelism } from "node:os"
-
 import { defineConfig } from "vitest/config"
-
-// A worker has up to three pools of 10; PostgreSQL allows 100 connections.
-const MAX_WORKERS = 3
 
 export default defineConfig({
   test: {
-    maxWorkers: Math.min(availableParallelism(), MAX_WORKERS),
+    // A worker has up to three pools of 10; PostgreSQL allows 100 connections.
+    maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 15_000 } },
