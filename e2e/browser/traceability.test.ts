@@ -180,7 +180,7 @@ test("is this restaurant usually on time", async ({
   await page.getByRole("radio", { name: "Restaurante" }).tap()
 
   await expect(
-    page.getByRole("button", { name: /Cantina do Cerrado.*50% no horário/ })
+    page.getByRole("button", { name: /Cantina do Cerrado.*50% no prazo/ })
   ).toBeVisible()
 })
 

@@ -29,6 +29,8 @@ export type ChartLayout = {
 const MAX_GRID_INTERVALS = 4
 const BAR_WIDTH_RATIO = 0.68
 const MAX_BAR_WIDTH = 56
+/** A small value must not look like zero. */
+const MIN_SEGMENT_HEIGHT = 1
 /** The width of a Montserrat digit, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.68
 
@@ -92,11 +94,15 @@ export function calculateChartLayout(
 
   function stackSegments(bar: ChartBar): Segment[] {
     let y = plotBottom
-    return MEALS.map((meal) => {
-      const segmentHeight = getSegmentValue(bar, meal, metric) * heightPerUnit
+    return MEALS.flatMap((meal) => {
+      const value = getSegmentValue(bar, meal, metric)
+      if (value === 0) {
+        return []
+      }
+      const segmentHeight = Math.max(value * heightPerUnit, MIN_SEGMENT_HEIGHT)
       y -= segmentHeight
       return { meal, y, height: segmentHeight }
-    }).filter((segment) => segment.height > 0)
+    })
   }
 
   return {

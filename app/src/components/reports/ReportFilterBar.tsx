@@ -19,7 +19,11 @@ import { selectCompanyOptions } from "store/session/slice"
 
 import { useReportFilters } from "./useReportFilters"
 
-export function ReportFilterBar(): ReactElement {
+export function ReportFilterBar({
+  isSupplierFirst = false,
+}: {
+  isSupplierFirst?: boolean
+}): ReactElement {
   const { t } = useTranslation()
   const { role, companyIds } = useSelectedCompany()
   const {
@@ -32,6 +36,13 @@ export function ReportFilterBar(): ReactElement {
   const companyOptions = useAppSelector(selectCompanyOptions)
     .filter(({ id }) => companyIds.includes(id))
     .map(({ id, label }) => ({ value: id, label }))
+  const canReadOrganization = hasPermission(role, "readOrganization")
+  const supplierFilter = canReadOrganization && (
+    <SupplierFilter
+      values={selection.supplierId}
+      onChange={(supplierId) => updateSelection({ supplierId })}
+    />
+  )
 
   return (
     <Toolbar>
@@ -48,6 +59,7 @@ export function ReportFilterBar(): ReactElement {
           selection={selection.period}
           onChange={(period) => updateSelection({ period })}
         />
+        {isSupplierFirst && supplierFilter}
         {companyOptions.length > 1 && (
           <OptionFilter
             title={t("account.company")}
@@ -56,7 +68,7 @@ export function ReportFilterBar(): ReactElement {
             onChange={(companyId) => updateSelection({ companyId })}
           />
         )}
-        {hasPermission(role, "readOrganization") && (
+        {canReadOrganization && (
           <>
             <FrontFilter
               values={selection.frontId}
@@ -66,12 +78,9 @@ export function ReportFilterBar(): ReactElement {
               values={selection.teamId}
               onChange={(teamId) => updateSelection({ teamId })}
             />
-            <SupplierFilter
-              values={selection.supplierId}
-              onChange={(supplierId) => updateSelection({ supplierId })}
-            />
           </>
         )}
+        {!isSupplierFirst && supplierFilter}
       </ChipRow>
       {/* A remembered filter's chip may be scrolled out of view. */}
       {filterDescription !== undefined && (

@@ -49,7 +49,7 @@ export const reports = {
     screenTitle: "Custo por {{label}}",
     showAll: "Ver lista completa",
     noOrders: "Sem pedidos",
-    onTime: "{{percent}} no horário · {{onTimeCount}} de {{readyCount}}",
+    onTime: "{{percent}} no prazo · {{onTimeCount}} de {{readyCount}}",
     noEmployeesTitle: "Ninguém encontrado",
     noEmployeesMessage: "Só aparece aqui quem está em um pedido do período.",
   },

@@ -72,3 +72,11 @@ it("labels every third day of a month on a phone", () => {
     "01 04 07 10 13 16 19 22 25 28 31"
   )
 })
+
+it("keeps a small cost visible beside a large one", () => {
+  const bars = buildBars("2027-01-01", "2027-01-01", 250_000_000)
+
+  const { columns } = calculateChartLayout(bars, "cost", PHONE_FRAME)
+
+  expect(columns[0]?.segments[0]).toMatchObject({ meal: "coffee", height: 1 })
+})

@@ -33,7 +33,7 @@ export function BreakdownScreen({
       subtitle={compact([formatPeriod(filters), filterDescription]).join("\n")}
     >
       {breakdown === "employee" ? (
-        <EmployeeCostList />
+        <EmployeeCostList report={query.currentData} />
       ) : (
         <QueryContent query={query}>
           {(report) => (

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native"
 import { pressButton, pressControl } from "testing/actions"
-import { ids } from "testing/records"
+import { ids, people } from "testing/records"
 import { renderApp } from "testing/renderApp"
 
 import {
@@ -133,7 +133,7 @@ describe("tables", () => {
 
     await pressControl("radio", "Restaurante")
 
-    expect(screen.getByText("50% no horário · 1 de 2")).toBeOnTheScreen()
+    expect(screen.getByText("50% no prazo · 1 de 2")).toBeOnTheScreen()
   })
 
   it("shows each employee's cost", async () => {
@@ -144,6 +144,33 @@ describe("tables", () => {
     expect(
       await screen.findByRole("button", { name: /João Batista Ramos/ })
     ).toHaveTextContent(/R\$ 41,90/)
+  })
+
+  it("opens an employee's meal history for the period", async () => {
+    const { api } = await openReports()
+    await pressControl("radio", "Funcionário")
+
+    await pressButton(/João Batista Ramos/)
+
+    expect(
+      getLastParams(api, `/employees/${people.joao.id}/meal-history`)
+    ).toEqual({
+      startDate: "2027-01-01",
+      endDate: "2027-01-08",
+    })
+  })
+
+  it("opens an employee's orders within the team filter", async () => {
+    const { api } = await openReports()
+    await filterByTeam()
+    await pressControl("radio", "Funcionário")
+
+    await pressButton(/João Batista Ramos/)
+
+    expect(getLastParams(api, "/orders")).toMatchObject({
+      employeeId: [people.joao.id],
+      teamId: [ids.team],
+    })
   })
 
   it("opens a long table on its own screen, with its total", async () => {

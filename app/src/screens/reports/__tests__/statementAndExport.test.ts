@@ -96,6 +96,18 @@ describe("export", () => {
     expect(screen.getByText("Preparando o arquivo…")).toBeOnTheScreen()
   })
 
+  it("offers no retry of a failed PDF once CSV is chosen", async () => {
+    const { api } = await openExportSheet()
+    api.onGet(EXPORT_PATH).networkError()
+    await pressControl("radio", "Documento PDF")
+    await pressButton("Exportar PDF")
+    await screen.findByText("Tentar novamente")
+
+    await pressControl("radio", "Planilha CSV")
+
+    expect(screen.queryByText("Tentar novamente")).not.toBeOnTheScreen()
+  })
+
   it("retries after a failure", async () => {
     const { api, services } = await openExportSheet()
     api.onGet(EXPORT_PATH).networkErrorOnce()

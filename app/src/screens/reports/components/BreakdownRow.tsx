@@ -2,7 +2,6 @@ import { formatCount } from "@matula/domain/format/counts"
 import { formatNumber, formatPercent } from "@matula/domain/format/numbers"
 import { Tag } from "components/display/Tag"
 import { CostRow } from "components/reports/CostRow"
-import { useOpenReportOrders } from "components/reports/useOpenReportOrders"
 import { useSelectedCompany } from "hooks/useSelectedCompany"
 import AlarmClock from "lucide-react-native/icons/alarm-clock"
 import type { ReactElement } from "react"
@@ -12,11 +11,12 @@ import { layout } from "styles/layout"
 import { joinDetails } from "utils/joinDetails"
 
 import type { BreakdownItem } from "../breakdownItems"
+import { useOpenBreakdownItem } from "../useOpenBreakdownItem"
 import { MealAmounts } from "./MealAmounts"
 
 export function BreakdownRow({ item }: { item: BreakdownItem }): ReactElement {
   const { t } = useTranslation()
-  const openOrders = useOpenReportOrders()
+  const openItem = useOpenBreakdownItem()
   const hasSeveralCompanies = useSelectedCompany().companyIds.length > 1
   const { name, totalCents, readyOrderCount = 0, onTimeOrderCount = 0 } = item
 
@@ -39,7 +39,7 @@ export function BreakdownRow({ item }: { item: BreakdownItem }): ReactElement {
           : formatCount(item.orderCount, "order")
       )}
       totalCents={totalCents}
-      onPress={() => openOrders(name, item.orderFilters)}
+      onPress={() => openItem(item)}
     >
       <MealAmounts byMeal={item.byMeal} />
       {readyOrderCount > 0 && (

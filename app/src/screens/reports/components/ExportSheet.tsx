@@ -5,17 +5,16 @@ import {
   type ExportFormat,
   type ExportGrouping,
 } from "@matula/domain/reports/schemas"
-import { Button } from "components/controls/Button"
 import { SegmentedControl } from "components/controls/SegmentedControl"
-import { DownloadStatus } from "components/feedback/DownloadStatus"
 import { SelectionRow } from "components/lists/SelectionRow"
 import { useReportFilters } from "components/reports/useReportFilters"
 import { Sheet } from "components/sheets/Sheet"
-import { useFileDownload } from "hooks/useFileDownload"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { joinDetails } from "utils/joinDetails"
+
+import { ExportDownload } from "./ExportDownload"
 
 type ExportSheetProps = { initialGrouping: ExportGrouping; onClose: () => void }
 
@@ -28,22 +27,14 @@ export function ExportSheet({
   const { filters, filterDescription } = useReportFilters()
   const [groupBy, setGroupBy] = useState(initialGrouping)
   const [format, setFormat] = useState<ExportFormat>("csv")
-  const { state, startDownload } = useFileDownload(onClose)
 
+  // The key discards the previous choice's download, error and retry.
   const footer = (
-    <>
-      <DownloadStatus state={state} />
-      <Button
-        label={t("reports.export.submit", { format: format.toUpperCase() })}
-        isLoading={state.status === "downloading"}
-        onPress={() =>
-          startDownload({
-            url: "/reports/export",
-            params: { ...filters, groupBy, format },
-          })
-        }
-      />
-    </>
+    <ExportDownload
+      key={`${groupBy}.${format}`}
+      query={{ ...filters, groupBy, format }}
+      onShared={onClose}
+    />
   )
   return (
     <Sheet

@@ -52,11 +52,16 @@ export function FrontContent({
         orderCount={front.overdueOrderCount}
         frontId={frontId}
       />
+    </View>
+  )
+  const footer = (
+    <View style={styles.frontFooter}>
       <EarlierOrdersNotice
         date={date}
         orderCount={front.earlierUnfinishedOrderCount}
         frontId={frontId}
       />
+      <FrontTeams teams={front.teams} />
     </View>
   )
   const ordersFallback = isError ? (
@@ -78,7 +83,7 @@ export function FrontContent({
       onEndReached={() => hasNextPage && fetchNextPage()}
       ListHeaderComponent={header}
       ListEmptyComponent={currentData ? null : ordersFallback}
-      ListFooterComponent={<FrontTeams teams={front.teams} />}
+      ListFooterComponent={footer}
     />
   )
 }

@@ -18,7 +18,7 @@ export function FrontTeams({
 }): ReactElement {
   const { t } = useTranslation()
   return (
-    <View style={styles.teams}>
+    <View>
       <SectionTitle title={t("dashboard.front.teams")} />
       {teams.length === 0 && (
         <Caption style={styles.emptyText}>

@@ -1,5 +1,7 @@
+import type { Report } from "@matula/domain/reports/schemas"
 import { EmptyState } from "components/feedback/EmptyState"
 import { SearchField } from "components/forms/SearchField"
+import { Footer } from "components/layout/Footer"
 import { Toolbar } from "components/layout/Toolbar"
 import { PagedList } from "components/lists/PagedList"
 import { useReportFilters } from "components/reports/useReportFilters"
@@ -11,8 +13,13 @@ import { useListEmployeeCostsInfiniteQuery } from "services/api/reports"
 
 import { toEmployeeItem } from "../../breakdownItems"
 import { BreakdownRow } from "../../components/BreakdownRow"
+import { TotalRow } from "../../components/TotalRow"
 
-export function EmployeeCostList(): ReactElement {
+export function EmployeeCostList({
+  report,
+}: {
+  report: Report | undefined
+}): ReactElement {
   const { t } = useTranslation()
   const { filters } = useReportFilters()
   const { field, searchText } = useServerSearch()
@@ -35,6 +42,11 @@ export function EmployeeCostList(): ReactElement {
           />
         }
       />
+      {report && !searchText && (
+        <Footer>
+          <TotalRow report={report} />
+        </Footer>
+      )}
     </>
   )
 }

@@ -9,6 +9,8 @@ import { colors } from "styles/tokens"
 import { fonts } from "styles/typography"
 
 const UNSELECTED_OPACITY = 0.35
+/** The outline that separates segments would cover a shorter one. */
+const MIN_OUTLINED_HEIGHT = 3
 
 type ChartDrawingProps = {
   frame: ChartFrame
@@ -64,6 +66,7 @@ export function ChartDrawing({
                   : UNSELECTED_OPACITY
               }
               stroke={colors.background}
+              strokeWidth={segment.height < MIN_OUTLINED_HEIGHT ? 0 : 1}
             />
           ))}
           {label !== null && (
