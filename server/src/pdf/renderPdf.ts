@@ -80,7 +80,6 @@ export async function renderPdf(
     size: "A4",
     layout: options.orientation,
     margin: PAGE_MARGIN,
-    font: textStyles.body.font,
     lang: "pt-BR",
     info: {
       Title: options.title,

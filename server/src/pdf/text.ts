@@ -1,32 +1,23 @@
-import { createRequire } from "node:module"
-
 import { brandColors } from "@matula/domain/brand"
+import type { Font } from "fontkit"
 
+import { boldFont, mediumFont } from "./fonts"
 import type { Box, PdfDocument } from "./layout"
 
 // Montserrat has no emoji, and a missing glyph prints as a box.
 const EMOJI_PATTERN = /\p{Emoji_Presentation}|\P{ASCII}\uFE0F|\u200D/gu
+/** Unused width that keeps a rounding error from wrapping a line. */
+const WRAP_MARGIN = 1
 
-const require = createRequire(import.meta.url)
-
-function resolveFont(weight: string): string {
-  return require.resolve(
-    `@expo-google-fonts/montserrat/${weight}/Montserrat_${weight}.ttf`
-  )
-}
-
-const MEDIUM_FONT = resolveFont("500Medium")
-const BOLD_FONT = resolveFont("700Bold")
-
-export type TextStyle = { font: string; size: number; color: string }
+export type TextStyle = { font: Font; size: number; color: string }
 
 export const textStyles = {
-  title: { font: BOLD_FONT, size: 16, color: brandColors.text },
-  heading: { font: BOLD_FONT, size: 11, color: brandColors.text },
-  body: { font: MEDIUM_FONT, size: 8.5, color: brandColors.text },
-  bodyBold: { font: BOLD_FONT, size: 8.5, color: brandColors.text },
-  caption: { font: MEDIUM_FONT, size: 7.5, color: brandColors.textSecondary },
-  captionBold: { font: BOLD_FONT, size: 7.5, color: brandColors.textSecondary },
+  title: { font: boldFont, size: 16, color: brandColors.text },
+  heading: { font: boldFont, size: 11, color: brandColors.text },
+  body: { font: mediumFont, size: 8.5, color: brandColors.text },
+  bodyBold: { font: boldFont, size: 8.5, color: brandColors.text },
+  caption: { font: mediumFont, size: 7.5, color: brandColors.textSecondary },
+  captionBold: { font: boldFont, size: 7.5, color: brandColors.textSecondary },
 } satisfies Record<string, TextStyle>
 
 export type TextAlignment = "left" | "center" | "right"
@@ -47,9 +38,12 @@ export function measureTextHeight(
   style: TextStyle,
   width: number
 ): number {
-  return selectFont(document, style).heightOfString(removeEmoji(text), {
-    width,
-  })
+  const printedText = removeEmoji(text)
+  // Most text fits on one line, and skips the slow search for line breaks.
+  return selectFont(document, style).widthOfString(printedText) <=
+    width - WRAP_MARGIN
+    ? document.currentLineHeight(true)
+    : document.heightOfString(printedText, { width })
 }
 
 /** Returns `style`, made smaller if `text` would not fit on one line. */
@@ -59,8 +53,8 @@ export function shrinkToFit(
   style: TextStyle,
   width: number
 ): TextStyle {
-  // One point of slack keeps a rounding error from wrapping the line.
-  const scale = (width - 1) / selectFont(document, style).widthOfString(text)
+  const scale =
+    (width - WRAP_MARGIN) / selectFont(document, style).widthOfString(text)
   return scale < 1 ? { ...style, size: style.size * scale } : style
 }
 
