@@ -80,8 +80,9 @@ function measureDetail(document: PdfDocument, { label, value }: Detail): Block {
 }
 
 export function createHeader(header: PdfHeader): PdfSection {
-  const companyDetails = header.companies.map(({ name, taxId }) => ({
-    label: "Empresa",
+  const companyLabel = header.companies.length > 1 ? "Empresas" : "Empresa"
+  const companyDetails = header.companies.map(({ name, taxId }, index) => ({
+    label: index === 0 ? companyLabel : "",
     value: `${name} · CNPJ ${formatTaxId(taxId)}`,
   }))
   return (document) => [

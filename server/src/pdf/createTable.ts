@@ -17,6 +17,8 @@ import {
 } from "./text"
 
 const CELL_PADDING = 4
+/** With room for fewer rows, a table starts on the next page. */
+const MIN_FIRST_PAGE_ROWS = 3
 
 export type PdfColumn = {
   title: string
@@ -46,6 +48,8 @@ type Cell = {
   width: number
   align: TextAlignment
 }
+
+type MeasuredCell = Cell & { style: TextStyle; height: number }
 
 const rowStyles: Record<RowKind, { text: TextStyle; background?: string }> = {
   header: {
@@ -90,7 +94,7 @@ function measureCell(
   document: PdfDocument,
   cell: Cell,
   kind: RowKind
-): Cell & { style: TextStyle; height: number } {
+): MeasuredCell {
   const rowStyle = rowStyles[kind].text
   const style =
     cell.align === "right" && kind !== "header"
@@ -108,13 +112,18 @@ function measureRow(
   kind: RowKind
 ): Block {
   const tableWidth = getContentWidth(document)
-  const cells = positionCells(columns, texts, kind, tableWidth).map((cell) =>
-    measureCell(document, cell, kind)
-  )
+
+  // Runs again when the row is drawn, so that waiting rows hold no cells in memory.
+  function measureCells(): MeasuredCell[] {
+    return positionCells(columns, texts, kind, tableWidth).map((cell) =>
+      measureCell(document, cell, kind)
+    )
+  }
+
   return {
     height: Math.max(
       kind === "data" ? minRowHeight : 0,
-      ...cells.map((cell) => cell.height + 2 * CELL_PADDING)
+      ...measureCells().map((cell) => cell.height + 2 * CELL_PADDING)
     ),
     draw({ left, top, width, height }) {
       const { background } = rowStyles[kind]
@@ -123,7 +132,7 @@ function measureRow(
       } else {
         drawRule(document, top + height)
       }
-      for (const cell of cells) {
+      for (const cell of measureCells()) {
         drawText(document, cell.text, cell.style, {
           left: left + cell.offset,
           top: top + (height - cell.height) / 2,
@@ -142,12 +151,13 @@ export function createTable(table: PdfTable): PdfSection {
     const header = measureRow(document, table, titles, "header")
     yield { ...header, marginTop: 8, keepsWithNext: true }
 
-    for (const { cells, kind } of table.rows) {
+    for (const [index, { cells, kind }] of table.rows.entries()) {
+      const isSum = kind === "subtotal" || kind === "total"
       yield {
         ...measureRow(document, table, cells, kind ?? "data"),
         repeatedHeader: header,
         keepsWithNext: kind === "group",
-        keepsWithPrevious: kind === "subtotal" || kind === "total",
+        keepsWithPrevious: isSum || index < MIN_FIRST_PAGE_ROWS,
       }
     }
   }

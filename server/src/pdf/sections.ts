@@ -14,7 +14,6 @@ import {
   textStyles,
 } from "./text"
 
-const FIGURES_HEIGHT = 50
 const FIGURES_PADDING = 12
 
 function createTextSection(
@@ -59,21 +58,28 @@ export function createDrawing(
 
 /** A card of large values, each above its label. */
 export function createFigures(
-  figures: { label: string; value: string }[]
+  figures: { label: string; value: string }[],
+  style: TextStyle = textStyles.title
 ): PdfSection {
-  return createDrawing(FIGURES_HEIGHT, (document, box) => {
+  const valueOffset = 9
+  const labelOffset = valueOffset + 1.4 * style.size
+  const height = labelOffset + textStyles.caption.size + FIGURES_PADDING
+
+  return createDrawing(height, (document, box) => {
     document
       .roundedRect(box.left, box.top, box.width, box.height, 6)
       .fill(brandColors.surfaceMuted)
 
     const step = (box.width - FIGURES_PADDING) / figures.length
     const width = step - FIGURES_PADDING
+    const valueTop = box.top + valueOffset
+    const labelTop = box.top + labelOffset
     figures.forEach(({ label, value }, index) => {
       const left = box.left + FIGURES_PADDING + index * step
-      const valueStyle = shrinkToFit(document, value, textStyles.title, width)
+      const valueStyle = shrinkToFit(document, value, style, width)
       const labelStyle = shrinkToFit(document, label, textStyles.caption, width)
-      drawText(document, value, valueStyle, { left, top: box.top + 9, width })
-      drawText(document, label, labelStyle, { left, top: box.top + 31, width })
+      drawText(document, value, valueStyle, { left, top: valueTop, width })
+      drawText(document, label, labelStyle, { left, top: labelTop, width })
     })
   })
 }

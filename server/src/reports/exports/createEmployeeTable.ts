@@ -44,6 +44,13 @@ export function createEmployeeTable(
       pdfWeight: 56,
       getValue: (employee) => employee.registration,
     },
+    // A spreadsheet reads the registration 00412 as the number 412, and any
+    // escape would change the value that a CSV parser reads. This stays text.
+    {
+      title: "Funcionário e matrícula",
+      kind: "text",
+      getValue: ({ name, registration }) => `${name} (${registration})`,
+    },
     companyColumn,
     ...mealColumns,
     totalCostColumn,

@@ -1,6 +1,7 @@
 import type { SessionMembership } from "@matula/domain/auth/schemas"
 import { formatPeriod } from "@matula/domain/format/dates"
 import type { ExportQuery } from "@matula/domain/reports/schemas"
+import fastq from "fastq"
 
 import type { AccessScope } from "../../access/scope"
 import type { Database } from "../../database/createDatabase"
@@ -15,16 +16,19 @@ import { describeFilters } from "./describeFilters"
 import { type ExportContent, loadExportContent } from "./loadExportContent"
 import { CSV_CONTENT_TYPE, streamCsv } from "./streamCsv"
 
+// A PDF holds all its rows in memory, so a process renders one at a time.
+const pdfQueue = fastq.promise((render: () => Promise<Buffer>) => render(), 1)
+
 async function renderExportPdf(
   db: Database,
   memberships: SessionMembership[],
   query: ExportQuery,
-  { title, table, orientation, summary }: ExportContent,
+  { title, table, orientation, loadSummary }: ExportContent,
   now: Date
 ): Promise<Buffer> {
   const hiddenColumns = memberships.length === 1 ? [companyColumn] : []
   const sections = [
-    ...summary,
+    ...(await loadSummary()),
     await createPdfTable(table, hiddenColumns),
     createCaption(
       "Valores em reais, com os preços registrados em cada pedido. Pedidos cancelados não entram nas quantidades nem nos custos."
@@ -57,6 +61,8 @@ export async function exportReport(
     const body = streamCsv(content.table)
     return { fileName, contentType: CSV_CONTENT_TYPE, body }
   }
-  const body = await renderExportPdf(db, memberships, query, content, now)
+  const body = await pdfQueue.push(() =>
+    renderExportPdf(db, memberships, query, content, now)
+  )
   return { fileName, contentType: PDF_CONTENT_TYPE, body }
 }

@@ -8,9 +8,10 @@ import { getPickupLabel } from "@matula/domain/reports/statement"
 
 import type { PdfSection } from "../../pdf/layout"
 import { createCaption, createFigures, createHeading } from "../../pdf/sections"
+import { textStyles } from "../../pdf/text"
 import { createPdfChart } from "./createPdfChart"
 import { createPdfTable } from "./createPdfTable"
-import { createMealTable } from "./reportTables"
+import { createCompanyTable, createMealTable } from "./reportTables"
 
 export function createCostFigures(totals: PeriodTotals): PdfSection {
   const parts = [
@@ -26,12 +27,19 @@ export function createCostFigures(totals: PeriodTotals): PdfSection {
   )
 }
 
-/** What precedes the table by day: figures, the chart and the table by meal. */
+/** What precedes the table by day: figures, the chart and the short tables. */
 export async function createOverview(report: Report): Promise<PdfSection[]> {
   const unitLabel = chartUnitLabels[getChartUnit(report.byDay.length)]
+  const companySections =
+    report.byCompany.length > 1
+      ? [
+          createHeading("Por empresa"),
+          await createPdfTable(createCompanyTable(report)),
+        ]
+      : []
   return [
     createCostFigures(report),
-    createFigures(listReportFigures(report)),
+    createFigures(listReportFigures(report), textStyles.heading),
     createCaption(
       `${describeCostChange(report)} (${formatCurrency(report.previousTotalCents)}). Cancelados: ${formatCount(report.cancelledOrderCount, "order")}.`
     ),
@@ -39,6 +47,7 @@ export async function createOverview(report: Report): Promise<PdfSection[]> {
     createPdfChart(report.byDay),
     createHeading("Por refeição"),
     await createPdfTable(createMealTable(report)),
+    ...companySections,
     createHeading("Por dia"),
   ]
 }

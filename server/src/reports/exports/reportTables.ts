@@ -49,6 +49,22 @@ export function createFrontTable({ byFront }: Report): ExportTable {
   )
 }
 
+export function createCompanyTable({ byCompany }: Report): ExportTable {
+  return createItemTable(
+    [byCompany],
+    [
+      {
+        title: "Empresa",
+        kind: "text",
+        pdfWeight: 220,
+        getValue: (company) => company.name,
+      },
+      orderCountColumn,
+      totalCostColumn,
+    ]
+  )
+}
+
 export function createMealTable({ byMeal }: Report): ExportTable {
   const mealTotals = MEALS.map((meal) => ({ meal, ...byMeal[meal] }))
   return createItemTable(
