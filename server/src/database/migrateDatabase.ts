@@ -11,6 +11,7 @@ import * as importJobs from "./migrations/007_import_jobs"
 import * as immutableHistory from "./migrations/008_immutable_history"
 import * as orderReminders from "./migrations/009_order_reminders"
 import * as formerNames from "./migrations/010_former_names"
+import * as accessNotifications from "./migrations/011_access_notifications"
 
 const migrations: Record<string, Migration> = {
   "001_organization": organization,
@@ -23,6 +24,7 @@ const migrations: Record<string, Migration> = {
   "008_immutable_history": immutableHistory,
   "009_order_reminders": orderReminders,
   "010_former_names": formerNames,
+  "011_access_notifications": accessNotifications,
 }
 
 /** Kysely holds an advisory lock, so several processes can start together. */

@@ -24,8 +24,5 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       user_id uuid NOT NULL REFERENCES users,
       expires_at timestamptz NOT NULL
     );
-
-    CREATE TRIGGER publish_access_change AFTER DELETE ON sessions
-      FOR EACH ROW EXECUTE FUNCTION publish_access_change();
   `.execute(db)
 }
