@@ -29,6 +29,7 @@ it.each([
   "UPDATE orders SET status = 'picked_up' WHERE status = 'cancelled'",
   "UPDATE order_people SET name_snapshot = 'Outro' WHERE NOT is_released",
   "UPDATE order_people SET is_released = false WHERE is_released",
+  "UPDATE order_people SET is_released = true WHERE NOT is_released",
   "DELETE FROM order_people",
   "TRUNCATE order_people",
 ])("refuses %s", async (statement) => {

@@ -40,6 +40,18 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       )
       EXECUTE FUNCTION refuse_history_change();
 
+    -- A released person leaves the duplicate rule and the cost per employee.
+    CREATE FUNCTION refuse_release() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      IF (SELECT status FROM orders WHERE id = NEW.order_id) <> 'cancelled' THEN
+        RAISE 'is_released requires a cancelled order: history is immutable';
+      END IF;
+      RETURN NEW;
+    END $$;
+
+    CREATE TRIGGER refuse_release BEFORE UPDATE OF is_released ON order_people
+      FOR EACH ROW EXECUTE FUNCTION refuse_release();
+
     -- Each included meal has one portion per person, so the frozen quantities
     -- fix the number of people.
     CREATE FUNCTION refuse_added_people() RETURNS trigger LANGUAGE plpgsql AS $$
