@@ -17,32 +17,18 @@ import { useTranslation } from "react-i18next"
 import { useAppSelector } from "store/hooks"
 import { selectCompanyOptions } from "store/session/slice"
 
+import { useFilterDescription } from "./useFilterDescription"
 import { useReportFilters } from "./useReportFilters"
 
-export function ReportFilterBar({
-  isSupplierFirst = false,
-}: {
-  isSupplierFirst?: boolean
-}): ReactElement {
+export function ReportFilterBar(): ReactElement {
   const { t } = useTranslation()
   const { role, companyIds } = useSelectedCompany()
-  const {
-    selection,
-    filterDescription,
-    isDefault,
-    updateSelection,
-    clearSelection,
-  } = useReportFilters()
+  const { selection, isDefault, updateSelection, clearSelection } =
+    useReportFilters()
+  const filterDescription = useFilterDescription()
   const companyOptions = useAppSelector(selectCompanyOptions)
     .filter(({ id }) => companyIds.includes(id))
     .map(({ id, label }) => ({ value: id, label }))
-  const canReadOrganization = hasPermission(role, "readOrganization")
-  const supplierFilter = canReadOrganization && (
-    <SupplierFilter
-      values={selection.supplierId}
-      onChange={(supplierId) => updateSelection({ supplierId })}
-    />
-  )
 
   return (
     <Toolbar>
@@ -59,7 +45,6 @@ export function ReportFilterBar({
           selection={selection.period}
           onChange={(period) => updateSelection({ period })}
         />
-        {isSupplierFirst && supplierFilter}
         {companyOptions.length > 1 && (
           <OptionFilter
             title={t("account.company")}
@@ -68,8 +53,12 @@ export function ReportFilterBar({
             onChange={(companyId) => updateSelection({ companyId })}
           />
         )}
-        {canReadOrganization && (
+        {hasPermission(role, "readOrganization") && (
           <>
+            <SupplierFilter
+              values={selection.supplierId}
+              onChange={(supplierId) => updateSelection({ supplierId })}
+            />
             <FrontFilter
               values={selection.frontId}
               onChange={(frontId) => updateSelection({ frontId })}
@@ -80,7 +69,6 @@ export function ReportFilterBar({
             />
           </>
         )}
-        {!isSupplierFirst && supplierFilter}
       </ChipRow>
       {/* A remembered filter's chip may be scrolled out of view. */}
       {filterDescription !== undefined && (

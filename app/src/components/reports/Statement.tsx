@@ -45,7 +45,7 @@ export function Statement(): ReactElement {
   const query = useGetSupplierStatementQuery(useReportFilters().filters)
   return (
     <>
-      <ReportFilterBar isSupplierFirst />
+      <ReportFilterBar />
       <QueryContent query={query}>
         {(statement) => (
           <List

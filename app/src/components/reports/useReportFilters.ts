@@ -1,9 +1,7 @@
-import { formatList } from "@matula/domain/format/formatList"
 import type { ReportQuery } from "@matula/domain/reports/schemas"
 import { resolvePeriod } from "@matula/domain/time/calendar"
 import { useClock } from "hooks/useClock"
 import { useSelectedCompany } from "hooks/useSelectedCompany"
-import { t } from "i18next"
 import intersection from "lodash/intersection"
 import isEqual from "lodash/isEqual"
 import { useAppDispatch, useAppSelector } from "store/hooks"
@@ -18,22 +16,9 @@ type ReportFilters = {
   selection: ReportSelection
   /** The selection as the API takes it. */
   filters: ReportQuery
-  /** "Filtrado por frente e equipe"; undefined when only a period is chosen. */
-  filterDescription: string | undefined
   isDefault: boolean
   updateSelection: (changes: Partial<ReportSelection>) => void
   clearSelection: () => void
-}
-
-const ID_FILTERS = ["companyId", "frontId", "teamId", "supplierId"] as const
-
-function describeFilters(selection: ReportSelection): string | undefined {
-  const names = ID_FILTERS.filter((name) => selection[name].length > 0).map(
-    (name) => t(`reports.filterNames.${name}`)
-  )
-  return names.length > 0
-    ? t("reports.filteredBy", { filters: formatList(names) })
-    : undefined
 }
 
 /** The remembered filters that the reports, the statement and exports share. */
@@ -68,7 +53,6 @@ export function useReportFilters(): ReportFilters {
       companyId:
         selection.companyId.length > 0 ? selection.companyId : companyIds,
     },
-    filterDescription: describeFilters(selection),
     isDefault: isEqual(selection, DEFAULT_REPORT_SELECTION),
     updateSelection,
     clearSelection: () => updateSelection(DEFAULT_REPORT_SELECTION),

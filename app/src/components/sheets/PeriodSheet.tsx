@@ -10,6 +10,7 @@ import { Button } from "components/controls/Button"
 import { Chip } from "components/controls/Chip"
 import { Notice } from "components/feedback/Notice"
 import { useClock } from "hooks/useClock"
+import isEqual from "lodash/isEqual"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -92,7 +93,10 @@ export function PeriodSheet({
           <Chip
             key={preset}
             label={t(`common.period.presets.${preset}`)}
-            isSelected={preset === selection}
+            isSelected={
+              preset === selection &&
+              isEqual(period, resolvePeriod(preset, today))
+            }
             onPress={() => applySelection(preset)}
           />
         ))}

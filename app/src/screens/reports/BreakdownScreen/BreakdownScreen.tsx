@@ -5,6 +5,7 @@ import { Footer } from "components/layout/Footer"
 import { StackScreen } from "components/layout/StackScreen"
 import { List } from "components/lists/List"
 import { EmptyReport } from "components/reports/EmptyReport"
+import { useFilterDescription } from "components/reports/useFilterDescription"
 import { useReportFilters } from "components/reports/useReportFilters"
 import compact from "lodash/compact"
 import type { ReactElement } from "react"
@@ -21,7 +22,8 @@ export function BreakdownScreen({
   route,
 }: StaticScreenProps<{ breakdown: string } | undefined>): ReactElement {
   const { t } = useTranslation()
-  const { filters, filterDescription } = useReportFilters()
+  const { filters } = useReportFilters()
+  const filterDescription = useFilterDescription()
   const query = useGetReportQuery(filters)
   const breakdown =
     BREAKDOWNS.find((name) => name === route.params?.breakdown) ?? "day"

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native"
+import { colors } from "styles/tokens"
 import { pressButton, pressControl } from "testing/actions"
 import { ids, people } from "testing/records"
 import { renderApp } from "testing/renderApp"
@@ -65,6 +66,24 @@ describe("filters", () => {
     await pressControl("tab", "Relatórios")
 
     expect(getLastParams(api, "/reports").teamId).toEqual([ids.team])
+  })
+
+  it("names the chosen team below the chips", async () => {
+    await openReports()
+
+    await filterByTeam()
+
+    expect(screen.getByText("Filtrado por Plantio 1")).toBeOnTheScreen()
+  })
+
+  it("unselects the period preset when a date is pressed", async () => {
+    await openReports()
+    await pressButton(/^Período:/)
+    const preset = screen.getByText("Este mês")
+
+    await pressControl("checkbox", /04\/01\/2027/)
+
+    expect(preset).toHaveStyle({ color: colors.text })
   })
 
   it("clears them with one press", async () => {

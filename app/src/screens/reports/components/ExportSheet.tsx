@@ -7,6 +7,7 @@ import {
 } from "@matula/domain/reports/schemas"
 import { SegmentedControl } from "components/controls/SegmentedControl"
 import { SelectionRow } from "components/lists/SelectionRow"
+import { useFilterDescription } from "components/reports/useFilterDescription"
 import { useReportFilters } from "components/reports/useReportFilters"
 import { Sheet } from "components/sheets/Sheet"
 import { type ReactElement, useState } from "react"
@@ -24,7 +25,8 @@ export function ExportSheet({
   onClose,
 }: ExportSheetProps): ReactElement {
   const { t } = useTranslation()
-  const { filters, filterDescription } = useReportFilters()
+  const { filters } = useReportFilters()
+  const filterDescription = useFilterDescription()
   const [groupBy, setGroupBy] = useState(initialGrouping)
   const [format, setFormat] = useState<ExportFormat>("csv")
 
