@@ -2,7 +2,7 @@ import "locales/i18n"
 
 import PizZip from "pizzip"
 import { buildTeam } from "testing/records"
-import { HEADER, writeRows, writeWorkbook } from "testing/workbooks"
+import { buildSheet, HEADER, writeRows, writeWorkbook } from "testing/workbooks"
 import { CFB, read, utils } from "xlsx"
 
 import { buildTemplateWorkbook } from "../buildTemplateWorkbook"
@@ -10,6 +10,7 @@ import { parseEmployeeWorkbook } from "../parseEmployeeWorkbook"
 import { adriana, ADRIANA_CELLS, getProblem } from "./support"
 
 const TABLE = [HEADER, ADRIANA_CELLS]
+const OVERSIZED_ROWS = Array(15_001).fill(["Ponto"])
 
 function replaceEntry(bytes: Uint8Array, path: string, content: string) {
   return new PizZip(bytes).file(path, content).generate({ type: "uint8array" })
@@ -26,6 +27,20 @@ it.each(["xlsx", "xls", "ods"] as const)("reads the %s format", (bookType) => {
     { rowNumber: 2, ...adriana },
   ])
 })
+
+it.each(["xls", "ods"] as const)(
+  "keeps the zeros that a number displays in an .%s",
+  (bookType) => {
+    // An .ods cell that inherits its column's format has only the displayed text.
+    const format = bookType === "xls" ? "00000" : undefined
+    const bytes = writeRows(
+      [HEADER, [{ t: "n", v: 412, w: "00412", z: format }, "Adriana", "A"]],
+      bookType
+    )
+
+    expect(parseEmployeeWorkbook(bytes)[0]?.registration).toBe("00412")
+  }
+)
 
 it.each([
   ["CSV", Buffer.from("Matrícula;Nome;Equipe\r\n00412;Adriana;Plantio 1")],
@@ -114,6 +129,29 @@ it("refuses 5,001 rows", () => {
   const bytes = writeRows([HEADER, ...Array(5001).fill(ADRIANA_CELLS)])
 
   expect(getProblem(bytes)).toEqual({ code: "too_many_rows" })
+})
+
+it("refuses an oversized sheet before searching it for a header", () => {
+  expect(getProblem(writeRows(OVERSIZED_ROWS))).toEqual({
+    code: "too_many_rows",
+  })
+})
+
+it("reads a table beside an oversized sheet", () => {
+  const bytes = writeWorkbook({
+    Ponto: buildSheet(OVERSIZED_ROWS),
+    Ativos: buildSheet(TABLE),
+  })
+
+  expect(parseEmployeeWorkbook(bytes)).toMatchObject([adriana])
+})
+
+it("does not count a formula that is filled down below the table", () => {
+  const formulaRows = Array(15_001).fill([{ t: "s", f: "TRIM(E1)", v: "" }])
+
+  const rows = parseEmployeeWorkbook(writeRows([...TABLE, ...formulaRows]))
+
+  expect(rows).toMatchObject([adriana])
 })
 
 describe("the template", () => {

@@ -1,5 +1,5 @@
 import { normalizeText } from "@matula/domain/text/normalizeText"
-import { SSF } from "xlsx"
+import { SSF, utils } from "xlsx"
 
 import type { Cell } from "./readVisibleSheets"
 import { type CellLocation, WorkbookError } from "./WorkbookError"
@@ -20,7 +20,7 @@ export function readText(cell: Cell | undefined): string {
 
 /** Keeps the zeros and the mask that the cell displays, and no other formatting. */
 function formatIdentifier(cell: Cell): string {
-  const displayedText = cell.w ?? ""
+  const displayedText = utils.format_cell(cell)
   const displayedDigits = displayedText.replace(/\D/g, "")
   if (Number(displayedDigits) === cell.v) {
     return MASKED_NUMBER_PATTERN.test(displayedText)
