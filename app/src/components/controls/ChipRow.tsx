@@ -1,9 +1,20 @@
+import X from "lucide-react-native/icons/x"
 import type { ReactElement, ReactNode } from "react"
+import { useTranslation } from "react-i18next"
 import { ScrollView, StyleSheet } from "react-native"
 import { spacing } from "styles/tokens"
 
+import { Chip } from "./Chip"
+
+type ChipRowProps = {
+  /** Adds a first chip that clears the filters. */
+  onClear?: () => void
+  children: ReactNode
+}
+
 /** A row of chips that scrolls to the screen's edges. Use it inside the gutter. */
-export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+export function ChipRow({ onClear, children }: ChipRowProps): ReactElement {
+  const { t } = useTranslation()
   return (
     <ScrollView
       horizontal
@@ -12,6 +23,14 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
+      {onClear && (
+        <Chip
+          icon={X}
+          color="primary"
+          label={t("common.clear")}
+          onPress={onClear}
+        />
+      )}
       {children}
     </ScrollView>
   )

@@ -8,10 +8,9 @@ import {
   type PeriodSelection,
   resolvePeriod,
 } from "@matula/domain/time/calendar"
-import { Button } from "components/controls/Button"
-import { Chip } from "components/controls/Chip"
 import { ChipRow } from "components/controls/ChipRow"
 import { EmptyState } from "components/feedback/EmptyState"
+import { NoMatches } from "components/feedback/NoMatches"
 import { OptionFilter } from "components/filters/OptionFilter"
 import { PeriodFilter } from "components/filters/PeriodFilter"
 import { FrontFilter, TeamFilter } from "components/filters/RecordFilters"
@@ -22,8 +21,6 @@ import { useSelectedCompany } from "hooks/useSelectedCompany"
 import { useServerSearch } from "hooks/useServerSearch"
 import isEqual from "lodash/isEqual"
 import ReceiptText from "lucide-react-native/icons/receipt-text"
-import SearchX from "lucide-react-native/icons/search-x"
-import X from "lucide-react-native/icons/x"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import type { OrderFilters } from "services/api/orders"
@@ -75,19 +72,11 @@ export function OrderBrowser({
   const canClear = hasChosenFilters || searchText !== undefined
   const emptyState =
     canClear || Object.keys(fixedFilters).length > 0 ? (
-      <EmptyState
-        icon={SearchX}
+      <NoMatches
         title={t("orders.empty.filteredTitle")}
         message={t("orders.empty.filteredMessage")}
-      >
-        {canClear && (
-          <Button
-            variant="secondary"
-            label={t("common.clearFilters")}
-            onPress={clearFilters}
-          />
-        )}
-      </EmptyState>
+        onClearFilters={canClear ? clearFilters : undefined}
+      />
     ) : (
       <EmptyState
         icon={ReceiptText}
@@ -104,15 +93,7 @@ export function OrderBrowser({
     <>
       <Toolbar>
         <SearchField placeholder={t("orders.search")} {...searchField} />
-        <ChipRow>
-          {hasChosenFilters && (
-            <Chip
-              icon={X}
-              color="primary"
-              label={t("common.clear")}
-              onPress={clearFilters}
-            />
-          )}
+        <ChipRow onClear={hasChosenFilters ? clearFilters : undefined}>
           {!fixedFilters.startDate && !fixedFilters.endDate && (
             <PeriodFilter
               selection={period}

@@ -1,5 +1,4 @@
 import { hasPermission } from "@matula/domain/access/permissions"
-import { Chip } from "components/controls/Chip"
 import { ChipRow } from "components/controls/ChipRow"
 import { Text } from "components/display/Text"
 import { OptionFilter } from "components/filters/OptionFilter"
@@ -11,7 +10,6 @@ import {
 } from "components/filters/RecordFilters"
 import { Toolbar } from "components/layout/Toolbar"
 import { useSelectedCompany } from "hooks/useSelectedCompany"
-import X from "lucide-react-native/icons/x"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useAppSelector } from "store/hooks"
@@ -32,15 +30,7 @@ export function ReportFilterBar(): ReactElement {
 
   return (
     <Toolbar>
-      <ChipRow>
-        {!isDefault && (
-          <Chip
-            icon={X}
-            color="primary"
-            label={t("common.clear")}
-            onPress={clearSelection}
-          />
-        )}
+      <ChipRow onClear={isDefault ? undefined : clearSelection}>
         <PeriodFilter
           selection={selection.period}
           onChange={(period) => updateSelection({ period })}

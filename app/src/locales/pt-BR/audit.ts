@@ -18,7 +18,7 @@ export const audit = {
   summaries: {
     settings_updated: "Ajustes alterados",
     employee_updated: "Funcionário alterado",
-    employee_created: "Funcionário cadastrado",
+    employee_created: "Funcionário adicionado",
     import_created: "Planilha importada",
     team_updated: "Equipe alterada",
     team_created: "Equipe criada",

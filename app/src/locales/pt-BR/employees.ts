@@ -11,8 +11,8 @@ export const employees = {
   empty: {
     title: "Nenhum funcionário ainda",
     message: "Importe a planilha do RH ou adicione uma pessoa de cada vez.",
-    filteredTitle: "Ninguém encontrado",
-    filteredMessage: "Tente outro nome, outra matrícula ou outros filtros.",
+    filteredTitle: "Nenhum funcionário encontrado",
+    filteredMessage: "Tente outra busca ou outros filtros.",
   },
   selection: {
     start: "Selecionar",

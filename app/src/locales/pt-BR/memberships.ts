@@ -28,19 +28,20 @@ export const memberships = {
     role: "Perfil",
     fronts: "Frentes",
     noSuppliers: "Cadastre um restaurante para conceder este acesso.",
-    inactiveSupplier: "Desativado",
     grant: "Conceder acesso",
     granted: "Acesso concedido",
     saved: "Acesso salvo",
     leavingAdmin: "Ao salvar, você deixa de administrar esta empresa.",
     assignedTeam: "Este supervisor assume a equipe {{name}}.",
+    assignmentFailed:
+      "Acesso concedido, mas falta escolher o supervisor na equipe.",
     unassignedTeams_one: "A equipe {{teamNames}} ficará sem supervisor.",
     unassignedTeams_other: "As equipes {{teamNames}} ficarão sem supervisor.",
   },
   removal: {
     action: "Remover acesso",
     other: {
-      title: "Remover este acesso?",
+      title: "Remover acesso?",
       message:
         "{{name}} deixa de acessar a empresa agora. Os pedidos e o histórico continuam como estão.",
     },
@@ -49,8 +50,7 @@ export const memberships = {
       message:
         "Você deixa de acessar a empresa agora. Só outro administrador poderá conceder o acesso de novo.",
     },
-    confirm: "Confirmar remoção",
-    keep: "Manter acesso",
+    confirm: "Remover",
     removed: "Acesso removido",
   },
 } as const

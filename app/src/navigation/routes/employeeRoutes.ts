@@ -8,7 +8,7 @@ export const employeeRoutes = {
   EmployeeForm: {
     if: useIsAdmin,
     screen: EmployeeFormScreen,
-    linking: "funcionarios/cadastro",
+    linking: "funcionarios/cadastro/:employeeId?",
   },
   EmployeeImport: {
     if: useIsAdmin,
@@ -18,6 +18,6 @@ export const employeeRoutes = {
   ImportJob: {
     if: useIsAdmin,
     screen: ImportJobScreen,
-    linking: "importacoes/:importJobId",
+    linking: "funcionarios/importacoes/:importJobId",
   },
 }

@@ -6,6 +6,6 @@ export const membershipRoutes = {
   MembershipForm: {
     if: useIsAdmin,
     screen: MembershipFormScreen,
-    linking: "usuarios/acesso/:membershipId?",
+    linking: "usuarios/cadastro/:membershipId?",
   },
 }

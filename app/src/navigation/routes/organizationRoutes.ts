@@ -10,12 +10,12 @@ export const organizationRoutes = {
   FrontForm: {
     if: useIsAdmin,
     screen: FrontFormScreen,
-    linking: "frentes/cadastro",
+    linking: "frentes/cadastro/:frontId?",
   },
   TeamForm: {
     if: useIsAdmin,
     screen: TeamFormScreen,
-    linking: "equipes/cadastro",
+    linking: "equipes/cadastro/:teamId?",
   },
   TeamDetail: {
     if: useIsAdmin,
@@ -30,6 +30,6 @@ export const organizationRoutes = {
   SupplierForm: {
     if: useIsAdmin,
     screen: SupplierFormScreen,
-    linking: "restaurantes/cadastro",
+    linking: "restaurantes/cadastro/:supplierId?",
   },
 }

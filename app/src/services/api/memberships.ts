@@ -1,21 +1,13 @@
-import type { ListFilters } from "@matula/domain/api/lists"
 import type {
   Membership,
-  MembershipQuery,
   MembershipUpdate,
   NewMembership,
 } from "@matula/domain/memberships/schemas"
 
 import { api } from "./api"
-import { fetchAllPages } from "./paging"
 
 const membershipsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    listMemberships: build.query<Membership[], ListFilters<MembershipQuery>>({
-      queryFn: (filters, _api, _options, sendRequest) =>
-        fetchAllPages(sendRequest, "/memberships", filters),
-      providesTags: ["Company"],
-    }),
     createMembership: build.mutation<Membership, NewMembership>({
       query: (data) => ({ method: "POST", url: "/memberships", data }),
       invalidatesTags: ["Company"],
@@ -39,7 +31,6 @@ const membershipsApi = api.injectEndpoints({
 })
 
 export const {
-  useListMembershipsQuery,
   useCreateMembershipMutation,
   useUpdateMembershipMutation,
   useRemoveMembershipMutation,

@@ -11,7 +11,6 @@ export type Cell = CellObject & {
 /** Sparse: an empty row or cell is a hole. */
 export type Sheet = { name: string; rows: (Cell | undefined)[][] }
 
-
 /** A merged range stores its value in its first row only. This repeats it in each. */
 function fillMergedRows(rows: Sheet["rows"], merges: Range[]): void {
   for (const merge of merges) {

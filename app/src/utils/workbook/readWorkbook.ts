@@ -16,7 +16,6 @@ const XLS_SIGNATURES = [
   [0x09, 0x08], // BIFF5 and BIFF8 without the Compound File
 ]
 
-
 // The library's errors have no codes.
 const ENCRYPTION_PATTERN = /password|ODS Encryption/i
 const OTHER_DOCUMENT_PATTERN = /find workbook|Unsupported ZIP file/i

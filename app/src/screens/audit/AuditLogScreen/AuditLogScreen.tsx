@@ -4,9 +4,9 @@ import {
   resolvePeriod,
 } from "@matula/domain/time/calendar"
 import { toLocalDateTime } from "@matula/domain/time/localTime"
-import { Button } from "components/controls/Button"
 import { ChipRow } from "components/controls/ChipRow"
 import { EmptyState } from "components/feedback/EmptyState"
+import { NoMatches } from "components/feedback/NoMatches"
 import { OptionFilter } from "components/filters/OptionFilter"
 import { PeriodFilter } from "components/filters/PeriodFilter"
 import { SearchField } from "components/forms/SearchField"
@@ -18,7 +18,6 @@ import { useClock } from "hooks/useClock"
 import { useSelectedCompany } from "hooks/useSelectedCompany"
 import { useServerSearch } from "hooks/useServerSearch"
 import FileClock from "lucide-react-native/icons/file-clock"
-import SearchX from "lucide-react-native/icons/search-x"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { useListAuditEntriesInfiniteQuery } from "services/api/audit"
@@ -64,19 +63,14 @@ export function AuditLogScreen(): ReactElement {
     setPeriod(null)
   }
 
-  const isFiltered = Boolean(searchText) || kinds.length > 0 || period !== null
+  const hasChipValues = kinds.length > 0 || period !== null
+  const isFiltered = hasChipValues || searchText !== undefined
   const emptyState = isFiltered ? (
-    <EmptyState
-      icon={SearchX}
+    <NoMatches
       title={t("audit.empty.filteredTitle")}
       message={t("audit.empty.filteredMessage")}
-    >
-      <Button
-        variant="secondary"
-        label={t("common.clearFilters")}
-        onPress={clearFilters}
-      />
-    </EmptyState>
+      onClearFilters={clearFilters}
+    />
   ) : (
     <EmptyState
       icon={FileClock}
@@ -89,7 +83,7 @@ export function AuditLogScreen(): ReactElement {
     <StackScreen title={t("audit.title")} subtitle={company.label}>
       <Toolbar>
         <SearchField placeholder={t("audit.search")} {...searchField} />
-        <ChipRow>
+        <ChipRow onClear={hasChipValues ? clearFilters : undefined}>
           <OptionFilter
             title={t("audit.kindFilter")}
             options={toOptions<AuditKind>(

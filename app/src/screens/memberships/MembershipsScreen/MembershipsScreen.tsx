@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native"
 import { Button } from "components/controls/Button"
 import { QueryContent } from "components/feedback/QueryContent"
-import { Footer } from "components/layout/Footer"
+import { SearchableListFooter } from "components/layout/SearchableListFooter"
 import { TabScreen } from "components/layout/TabScreen"
+import { useOrganizationQuery } from "hooks/useOrganizationQuery"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { useOrganizationQuery } from "screens/organization/useOrganizationQuery"
 
 import { MembershipList } from "./components/MembershipList"
 
@@ -23,12 +23,12 @@ export function MembershipsScreen(): ReactElement {
           />
         )}
       </QueryContent>
-      <Footer>
+      <SearchableListFooter>
         <Button
           label={t("memberships.add")}
           onPress={() => navigation.navigate("MembershipForm")}
         />
-      </Footer>
+      </SearchableListFooter>
     </TabScreen>
   )
 }

@@ -85,6 +85,17 @@ it("finds a user by a name typed without accents", async () => {
   expect(screen.queryByText(/Paula Azevedo/)).toBeNull()
 })
 
+it("clears the filters with one chip", async () => {
+  await openUsersTab()
+  await pressButton("Perfil")
+  await pressControl("checkbox", "Supervisor")
+  await pressButton("Aplicar")
+
+  await pressButton("Limpar")
+
+  expect(screen.getByText("Paula Azevedo (você)")).toBeOnTheScreen()
+})
+
 it("grants a restaurant user access to a supplier and a front", async () => {
   const { api } = await openUsersTab()
 
@@ -162,7 +173,7 @@ it("returns to the list after a removal, even from an edited form", async () => 
   api.onGet("/memberships").reply(200, buildPage([admin]))
 
   await pressButton("Remover acesso")
-  await pressButton("Confirmar remoção")
+  await pressButton("Remover")
 
   expect(await screen.findByText("Só você tem acesso")).toBeOnTheScreen()
 })

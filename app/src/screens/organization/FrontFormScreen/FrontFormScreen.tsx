@@ -1,11 +1,11 @@
 import type { StaticScreenProps } from "@react-navigation/native"
 import { QueryContent } from "components/feedback/QueryContent"
 import { StackScreen } from "components/layout/StackScreen"
+import { MissingRecord } from "components/organization/MissingRecord"
+import { useOrganizationQuery } from "hooks/useOrganizationQuery"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
-import { MissingRecord } from "../components/MissingRecord"
-import { useOrganizationQuery } from "../useOrganizationQuery"
 import { FrontForm } from "./components/FrontForm"
 
 export function FrontFormScreen({

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native"
 import { Button } from "components/controls/Button"
 import { QueryContent } from "components/feedback/QueryContent"
-import { Footer } from "components/layout/Footer"
+import { SearchableListFooter } from "components/layout/SearchableListFooter"
 import { TabScreen } from "components/layout/TabScreen"
+import { useOrganizationQuery } from "hooks/useOrganizationQuery"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
-import { useOrganizationQuery } from "../useOrganizationQuery"
 import { OrganizationList } from "./components/OrganizationList"
 
 export function OrganizationScreen(): ReactElement {
@@ -23,12 +23,12 @@ export function OrganizationScreen(): ReactElement {
           />
         )}
       </QueryContent>
-      <Footer>
+      <SearchableListFooter>
         <Button
           label={t("organization.front.new")}
           onPress={() => navigation.navigate("FrontForm")}
         />
-      </Footer>
+      </SearchableListFooter>
     </TabScreen>
   )
 }

@@ -1,11 +1,11 @@
 import type { StaticScreenProps } from "@react-navigation/native"
 import { QueryContent } from "components/feedback/QueryContent"
 import { StackScreen } from "components/layout/StackScreen"
+import { MissingRecord } from "components/organization/MissingRecord"
+import { useOrganizationQuery } from "hooks/useOrganizationQuery"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
-import { MissingRecord } from "../components/MissingRecord"
-import { useOrganizationQuery } from "../useOrganizationQuery"
 import { SupplierForm } from "./components/SupplierForm"
 
 type SupplierFormParams = { supplierId?: string; frontId?: string } | undefined
@@ -25,11 +25,6 @@ export function SupplierFormScreen({
         supplierId
           ? t("organization.supplier.edit")
           : t("organization.supplier.new")
-      }
-      subtitle={
-        supplier?.active === false
-          ? t("organization.supplier.deactivated")
-          : undefined
       }
     >
       <QueryContent query={query}>

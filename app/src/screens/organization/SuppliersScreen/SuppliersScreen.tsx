@@ -3,10 +3,10 @@ import { Button } from "components/controls/Button"
 import { QueryContent } from "components/feedback/QueryContent"
 import { Footer } from "components/layout/Footer"
 import { StackScreen } from "components/layout/StackScreen"
+import { useOrganizationQuery } from "hooks/useOrganizationQuery"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
-import { useOrganizationQuery } from "../useOrganizationQuery"
 import { SupplierList } from "./components/SupplierList"
 
 /** With a `frontId`, it separates the suppliers that serve that front from the rest. */

@@ -3,13 +3,13 @@ import { Button } from "components/controls/Button"
 import { EmptyState } from "components/feedback/EmptyState"
 import { QueryContent } from "components/feedback/QueryContent"
 import { StackScreen } from "components/layout/StackScreen"
+import { MissingRecord } from "components/organization/MissingRecord"
+import { useOrganizationQuery } from "hooks/useOrganizationQuery"
 import Network from "lucide-react-native/icons/network"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import type { Organization } from "services/api/organization"
 
-import { MissingRecord } from "../components/MissingRecord"
-import { useOrganizationQuery } from "../useOrganizationQuery"
 import { TeamForm } from "./components/TeamForm"
 
 type TeamFormParams = { teamId?: string; frontId?: string } | undefined

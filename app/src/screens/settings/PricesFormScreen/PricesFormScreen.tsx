@@ -1,13 +1,11 @@
-import { mealLabels } from "@matula/domain/format/labels"
 import { formatAmount } from "@matula/domain/format/numbers"
 import { MEALS, ORDER_TYPES, type OrderType } from "@matula/domain/orders/enums"
 import { pricesFormSchema } from "@matula/domain/settings/formSchemas"
 import type { Settings } from "@matula/domain/settings/schemas"
 import { Caption } from "components/display/Caption"
 import { QueryContent } from "components/feedback/QueryContent"
-import { FormTextField } from "components/forms/FormTextField"
-import { PriceField } from "components/forms/PriceField"
 import { StackScreen } from "components/layout/StackScreen"
+import { MealPriceFields } from "components/organization/MealPriceFields"
 import { useSelectedCompany } from "hooks/useSelectedCompany"
 import mapValues from "lodash/mapValues"
 import type { ReactElement } from "react"
@@ -43,23 +41,7 @@ export function PricesFormScreen(): ReactElement {
             }}
           >
             <Caption>{t("settings.prices.hint")}</Caption>
-            <FormTextField
-              name="pricesCents.coffee"
-              nextFieldName="pricesCents.lunch"
-              label={mealLabels.coffee}
-              component={PriceField}
-            />
-            <FormTextField
-              name="pricesCents.lunch"
-              nextFieldName="pricesCents.dinner"
-              label={mealLabels.lunch}
-              component={PriceField}
-            />
-            <FormTextField
-              name="pricesCents.dinner"
-              label={mealLabels.dinner}
-              component={PriceField}
-            />
+            <MealPriceFields />
           </SettingsForm>
         )}
       </QueryContent>

@@ -57,11 +57,24 @@ it("shows the values that a removed access had", async () => {
   expect(screen.getByText("Perfil: Espectador")).toBeOnTheScreen()
 })
 
+it("shows the front of a new team that has the same name", async () => {
+  const changes = [
+    { label: "Nome", oldValue: null, newValue: "Sede" },
+    { label: "Frente", oldValue: null, newValue: "Sede" },
+  ]
+
+  await openAuditLog([
+    { ...teamEntry, action: "created", subjectName: "Sede", changes },
+  ])
+
+  expect(screen.getByText(/: Sede$/)).toHaveTextContent("Frente: Sede")
+})
+
 it("combines the kind, the period and the search", async () => {
   const api = await openAuditLog([])
   await pressButton("Tipo")
   await pressControl("checkbox", "Acessos")
-  await pressButton(/Aplicar|Concluir/)
+  await pressButton("Aplicar")
   await pressButton("Período")
   await pressButton("Mês passado")
 

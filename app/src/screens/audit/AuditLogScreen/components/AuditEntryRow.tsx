@@ -49,13 +49,13 @@ export const AuditEntryRow = memo(function AuditEntryRow({
   const { kind, action, subjectName, userName, changes } = entry
   const tone = tonesByAction[action]
   const summary = t(`audit.summaries.${kind}`, { context: action })
-  // A created or removed record has one value a field; its name is the title.
+  // A created or removed record has one value a field; the first is its name.
   const recordFields = changes
     .map(({ label, oldValue, newValue }) => ({
       label,
       value: newValue ?? oldValue,
     }))
-    .filter(({ value }) => value !== subjectName)
+    .filter(({ value }, index) => index > 0 || value !== subjectName)
 
   return (
     <View accessible role="article" style={[styles.entry, layout.divider]}>

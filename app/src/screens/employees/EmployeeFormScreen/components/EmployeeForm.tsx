@@ -8,25 +8,24 @@ import {
 import type { Team } from "@matula/domain/teams/schemas"
 import { useNavigation } from "@react-navigation/native"
 import { Icon } from "components/display/Icon"
+import { toTeamOption } from "components/employees/toTeamOption"
 import { Form } from "components/forms/Form"
 import { FormSelectField } from "components/forms/FormSelectField"
 import { FormTextField } from "components/forms/FormTextField"
 import { ListRow } from "components/lists/ListRow"
+import { DeactivateButton } from "components/organization/DeactivateButton"
+import { InactiveNotice } from "components/organization/InactiveNotice"
 import { useSelectedCompany } from "hooks/useSelectedCompany"
 import Utensils from "lucide-react-native/icons/utensils"
 import type { ReactElement } from "react"
 import { useForm, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { DeactivateButton } from "screens/organization/components/DeactivateButton"
-import { InactiveNotice } from "screens/organization/components/InactiveNotice"
 import {
   useCreateEmployeeMutation,
   useUpdateEmployeeMutation,
 } from "services/api/employees"
 import { updateCachedEmployee } from "services/api/updateCachedEmployee"
 import { useAppDispatch } from "store/hooks"
-
-import { toTeamOption } from "../../toTeamOption"
 
 type EmployeeFormProps = {
   teams: Team[]
@@ -104,9 +103,7 @@ export function EmployeeForm({
         autoComplete="off"
         autoCorrect={false}
         autoFocus={!employee}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus("registration")}
+        nextFieldName="registration"
       />
       <FormTextField
         name="registration"

@@ -1,10 +1,8 @@
-import { Chip } from "components/controls/Chip"
 import { ChipRow } from "components/controls/ChipRow"
 import { OptionFilter } from "components/filters/OptionFilter"
 import { FrontFilter, TeamFilter } from "components/filters/RecordFilters"
 import { SearchField } from "components/forms/SearchField"
 import { Toolbar } from "components/layout/Toolbar"
-import X from "lucide-react-native/icons/x"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { toOptions } from "utils/toOptions"
@@ -29,15 +27,9 @@ export function EmployeeToolbar({
         placeholder={t("common.searchPeople")}
         {...controls.searchField}
       />
-      <ChipRow>
-        {controls.hasChipValues && (
-          <Chip
-            icon={X}
-            color="primary"
-            label={t("common.clear")}
-            onPress={controls.clearFilters}
-          />
-        )}
+      <ChipRow
+        onClear={controls.hasChipValues ? controls.clearFilters : undefined}
+      >
         <FrontFilter
           values={chipValues.frontId}
           onChange={(frontId) => updateChipValues({ frontId })}

@@ -9,6 +9,7 @@ import { canSuperviseFront } from "@matula/domain/teams/canSuperviseFront"
 import type { Team } from "@matula/domain/teams/schemas"
 import { Text } from "components/display/Text"
 import { Notice } from "components/feedback/Notice"
+import { showErrorToast } from "components/feedback/toasts"
 import { Field } from "components/forms/Field"
 import { Form } from "components/forms/Form"
 import { FormSelectField } from "components/forms/FormSelectField"
@@ -70,19 +71,21 @@ export function MembershipForm({
     role &&
     frontIds &&
     canSuperviseFront({ role, frontIds }, team.frontId)
-
-  async function grantAccess(fields: NewMembership): Promise<Membership> {
-    const newMembership = await createMembership(fields).unwrap()
-    if (canSuperviseTeam) {
-      // The grant stands if this fails; the team then keeps its warning.
-      await updateTeam({ id: team.id, supervisorUserId: newMembership.userId })
-    }
-    return newMembership
-  }
   const isLeavingAdminRole =
     membership?.userId === currentUserId &&
     role !== "admin" &&
     hasOtherAdministrator(organization.memberships, currentUserId)
+
+  async function grantAccess(fields: NewMembership): Promise<Membership> {
+    const newMembership = await createMembership(fields).unwrap()
+    if (canSuperviseTeam) {
+      // Not awaited: the grant stands, and the form closes, even if this fails.
+      updateTeam({ id: team.id, supervisorUserId: newMembership.userId })
+        .unwrap()
+        .catch(() => showErrorToast(t("memberships.form.assignmentFailed")))
+    }
+    return newMembership
+  }
 
   function saveMembership(fields: NewMembership): Promise<Membership> {
     return membership

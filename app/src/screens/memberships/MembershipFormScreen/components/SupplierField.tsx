@@ -22,7 +22,7 @@ export function SupplierField({
           label: name,
           description: active
             ? undefined
-            : t("memberships.form.inactiveSupplier"),
+            : t("organization.supplier.deactivated"),
         }))}
       />
       {suppliers.length === 0 && (

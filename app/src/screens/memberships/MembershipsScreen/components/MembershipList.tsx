@@ -1,13 +1,12 @@
 import { roleLabels } from "@matula/domain/format/labels"
-import { Button } from "components/controls/Button"
 import { ChipRow } from "components/controls/ChipRow"
 import { EmptyState } from "components/feedback/EmptyState"
+import { NoMatches } from "components/feedback/NoMatches"
 import { OptionFilter } from "components/filters/OptionFilter"
 import { FrontFilter } from "components/filters/RecordFilters"
 import { SearchField } from "components/forms/SearchField"
 import { Toolbar } from "components/layout/Toolbar"
 import { List } from "components/lists/List"
-import SearchX from "lucide-react-native/icons/search-x"
 import UserPlus from "lucide-react-native/icons/user-plus"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -37,19 +36,18 @@ export function MembershipList({
   const memberships = filterMemberships(organization.memberships, filters)
   const isOnlyUser =
     organization.memberships.length === 1 && memberships.length === 1
+  const hasChipValues = filters.roles.length > 0 || filters.frontIds.length > 0
+
+  function clearFilters(): void {
+    setFilters(NO_FILTERS)
+  }
 
   const emptyState = (
-    <EmptyState
-      icon={SearchX}
+    <NoMatches
       title={t("memberships.empty.title")}
       message={t("memberships.empty.message")}
-    >
-      <Button
-        variant="secondary"
-        label={t("common.clearFilters")}
-        onPress={() => setFilters(NO_FILTERS)}
-      />
-    </EmptyState>
+      onClearFilters={clearFilters}
+    />
   )
   const onlyUserState = (
     <EmptyState
@@ -67,7 +65,7 @@ export function MembershipList({
           value={filters.searchText}
           onChangeText={(searchText) => setFilters({ ...filters, searchText })}
         />
-        <ChipRow>
+        <ChipRow onClear={hasChipValues ? clearFilters : undefined}>
           <OptionFilter
             title={t("memberships.form.role")}
             options={toOptions(roleLabels)}

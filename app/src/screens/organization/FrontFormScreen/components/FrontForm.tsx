@@ -8,6 +8,8 @@ import {
 import type { Team } from "@matula/domain/teams/schemas"
 import { Form } from "components/forms/Form"
 import { FormTextField } from "components/forms/FormTextField"
+import { DeactivateButton } from "components/organization/DeactivateButton"
+import { InactiveNotice } from "components/organization/InactiveNotice"
 import type { ReactElement } from "react"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
@@ -17,8 +19,6 @@ import {
 } from "services/api/fronts"
 import type { Organization } from "services/api/organization"
 
-import { DeactivateButton } from "../../components/DeactivateButton"
-import { InactiveNotice } from "../../components/InactiveNotice"
 import { FrontKindField } from "./FrontKindField"
 import { FrontSupplierField } from "./FrontSupplierField"
 
@@ -62,7 +62,9 @@ export function FrontForm({
     <Form
       form={form}
       submitLabel={front ? t("common.save") : t("organization.front.create")}
-      successMessage={t("organization.front.saved")}
+      successMessage={
+        front ? t("organization.front.saved") : t("organization.front.created")
+      }
       errorFields={{ duplicate_front_name: "name" }}
       onSubmit={saveFront}
     >

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import { Icon } from "components/display/Icon"
 import { Field } from "components/forms/Field"
 import { ListRow } from "components/lists/ListRow"
-import ChefHat from "lucide-react-native/icons/chef-hat"
+import Store from "lucide-react-native/icons/store"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import type { SupplierWithUsers } from "services/api/organization"
@@ -28,7 +28,7 @@ export function FrontSupplierField({
         <MissingSupplierNotice frontId={frontId} suppliers={suppliers} />
       ) : (
         <ListRow
-          leading={<Icon icon={ChefHat} />}
+          leading={<Icon icon={Store} />}
           title={supplierNames}
           subtitle={t("organization.front.changeSupplier")}
           onPress={() => navigation.navigate("Suppliers", { frontId })}

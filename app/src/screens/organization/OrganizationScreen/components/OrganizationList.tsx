@@ -2,13 +2,13 @@ import { useNavigation } from "@react-navigation/native"
 import { ExpandButton } from "components/controls/ExpandButton"
 import { TextButton } from "components/controls/TextButton"
 import { EmptyState } from "components/feedback/EmptyState"
+import { NoMatches } from "components/feedback/NoMatches"
 import { SearchField } from "components/forms/SearchField"
 import { Toolbar } from "components/layout/Toolbar"
 import { List } from "components/lists/List"
 import { ListRow } from "components/lists/ListRow"
 import Network from "lucide-react-native/icons/network"
 import Plus from "lucide-react-native/icons/plus"
-import SearchX from "lucide-react-native/icons/search-x"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import type { Organization } from "services/api/organization"
@@ -45,10 +45,11 @@ export function OrganizationList({
     searchText
   )
   const rows = [...activeRows]
-  if (inactiveRows.length > 0) {
+  const isSearching = searchText.trim() !== ""
+  if (inactiveRows.length > 0 && !isSearching) {
     rows.push({ kind: "inactiveToggle", key: "inactiveToggle" })
   }
-  if (isInactiveExpanded) {
+  if (isInactiveExpanded || isSearching) {
     rows.push(...inactiveRows)
   }
 
@@ -96,7 +97,19 @@ export function OrganizationList({
     }
   }
 
-  const emptyReason = fronts.length === 0 ? "noFronts" : "noMatches"
+  const emptyState =
+    fronts.length === 0 ? (
+      <EmptyState
+        icon={Network}
+        title={t("organization.noFronts.title")}
+        message={t("organization.noFronts.message")}
+      />
+    ) : (
+      <NoMatches
+        title={t("organization.noMatches.title")}
+        message={t("organization.noMatches.message")}
+      />
+    )
   return (
     <>
       {hasSearch && (
@@ -115,13 +128,7 @@ export function OrganizationList({
         getItemType={(row) => row.kind}
         renderItem={({ item }) => renderRow(item)}
         onRefresh={onRefresh}
-        ListEmptyComponent={
-          <EmptyState
-            icon={emptyReason === "noFronts" ? Network : SearchX}
-            title={t(`organization.${emptyReason}.title`)}
-            message={t(`organization.${emptyReason}.message`)}
-          />
-        }
+        ListEmptyComponent={emptyState}
       />
     </>
   )

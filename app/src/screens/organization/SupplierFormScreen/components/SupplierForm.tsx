@@ -3,6 +3,8 @@ import type { Supplier, SupplierFields } from "@matula/domain/suppliers/schemas"
 import { Form } from "components/forms/Form"
 import { FormTextField } from "components/forms/FormTextField"
 import { FrontsField } from "components/forms/FrontsField"
+import { DeactivateButton } from "components/organization/DeactivateButton"
+import { InactiveNotice } from "components/organization/InactiveNotice"
 import type { ReactElement } from "react"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
@@ -12,8 +14,6 @@ import {
   useUpdateSupplierMutation,
 } from "services/api/suppliers"
 
-import { DeactivateButton } from "../../components/DeactivateButton"
-import { InactiveNotice } from "../../components/InactiveNotice"
 import { supplierFormSchema, toFormValues } from "../supplierFormSchema"
 import { OwnPriceFields } from "./OwnPriceFields"
 import { RestaurantUsers } from "./RestaurantUsers"
@@ -58,7 +58,11 @@ export function SupplierForm({
       submitLabel={
         supplier ? t("common.save") : t("organization.supplier.create")
       }
-      successMessage={t("organization.supplier.saved")}
+      successMessage={
+        supplier
+          ? t("organization.supplier.saved")
+          : t("organization.supplier.created")
+      }
       errorFields={{ shared_supplier_name: "name" }}
       onSubmit={saveSupplier}
     >

@@ -5,7 +5,7 @@ import { Caption } from "components/display/Caption"
 import { SectionTitle } from "components/display/SectionTitle"
 import { EmptyState } from "components/feedback/EmptyState"
 import { List } from "components/lists/List"
-import ChefHat from "lucide-react-native/icons/chef-hat"
+import Store from "lucide-react-native/icons/store"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -90,7 +90,7 @@ export function SupplierList({
       }
       ListEmptyComponent={
         <EmptyState
-          icon={ChefHat}
+          icon={Store}
           title={t("organization.suppliers.emptyTitle")}
           message={t("organization.suppliers.emptyMessage")}
         />

@@ -35,19 +35,21 @@ export function SupplierRow({
         />
       )
     }
-    if (
-      front &&
-      selectAvailableSuppliers(suppliers, front.id).includes(supplier)
-    ) {
-      return (
-        <Tag
-          tone="success"
-          icon={Check}
-          label={t("organization.suppliers.receivesOrders")}
-        />
-      )
+    if (!front || !supplier.active) {
+      return null
     }
-    return null
+    return selectAvailableSuppliers(suppliers, front.id).includes(supplier) ? (
+      <Tag
+        tone="success"
+        icon={Check}
+        label={t("organization.suppliers.receivesOrders")}
+      />
+    ) : (
+      <Tag
+        tone="neutral"
+        label={t("organization.suppliers.receivesNoOrders")}
+      />
+    )
   }
 
   return (

@@ -1,16 +1,14 @@
 import type { Team } from "@matula/domain/teams/schemas"
 import { useNavigation } from "@react-navigation/native"
 import { Button } from "components/controls/Button"
+import { EmployeeList } from "components/employees/EmployeeList"
+import { MoveFooter } from "components/employees/MoveFooter"
+import { useEmployeeSelection } from "components/employees/useEmployeeSelection"
 import { EmptyState } from "components/feedback/EmptyState"
 import { Footer } from "components/layout/Footer"
-import { PagedList } from "components/lists/PagedList"
 import Users from "lucide-react-native/icons/users"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { EmployeeRow } from "screens/employees/EmployeesScreen/components/EmployeeRow"
-import { ListSummary } from "screens/employees/EmployeesScreen/components/ListSummary"
-import { MoveFooter } from "screens/employees/EmployeesScreen/components/MoveFooter"
-import { useEmployeeSelection } from "screens/employees/EmployeesScreen/useEmployeeSelection"
 import { useListEmployeesInfiniteQuery } from "services/api/employees"
 
 type MemberListProps = { team: Team; header: ReactElement }
@@ -20,39 +18,21 @@ export function MemberList({ team, header }: MemberListProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const selection = useEmployeeSelection()
-  const { selectedIds, setSelected, endSelection } = selection
+  const { selectedIds, endSelection } = selection
   const filters = {
     companyId: [team.companyId],
     teamId: [team.id],
     active: true,
   }
   const query = useListEmployeesInfiniteQuery(filters)
-  const pages = query.currentData?.pages ?? []
-  const hasMembers = pages.some((page) => page.items.length > 0)
 
   return (
     <>
-      <PagedList
+      <EmployeeList
         query={query}
-        ListHeaderComponent={
-          <>
-            {header}
-            {hasMembers && (
-              <ListSummary
-                pages={pages}
-                filters={filters}
-                selection={selection}
-              />
-            )}
-          </>
-        }
-        renderItem={(employee) => (
-          <EmployeeRow
-            employee={employee}
-            isSelected={selectedIds?.has(employee.id)}
-            onSelectionChange={setSelected}
-          />
-        )}
+        filters={filters}
+        selection={selection}
+        header={header}
         emptyState={
           <EmptyState
             icon={Users}

@@ -1,12 +1,12 @@
 import type { Membership } from "@matula/domain/memberships/schemas"
 import type { Team } from "@matula/domain/teams/schemas"
 import { SectionTitle } from "components/display/SectionTitle"
+import { InactiveNotice } from "components/organization/InactiveNotice"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useUpdateTeamMutation } from "services/api/teams"
 
-import { InactiveNotice } from "../../components/InactiveNotice"
 import { styles } from "../styles"
 import { TeamSupervisor } from "./TeamSupervisor"
 

@@ -8,6 +8,8 @@ import {
 import { Form } from "components/forms/Form"
 import { FormSelectField } from "components/forms/FormSelectField"
 import { FormTextField } from "components/forms/FormTextField"
+import { DeactivateButton } from "components/organization/DeactivateButton"
+import { InactiveNotice } from "components/organization/InactiveNotice"
 import type { ReactElement } from "react"
 import { useForm, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
@@ -17,8 +19,6 @@ import {
   useUpdateTeamMutation,
 } from "services/api/teams"
 
-import { DeactivateButton } from "../../components/DeactivateButton"
-import { InactiveNotice } from "../../components/InactiveNotice"
 import { listSupervisors } from "../../listSupervisors"
 import { SupervisorField } from "./SupervisorField"
 
@@ -89,7 +89,9 @@ export function TeamForm({
     <Form
       form={form}
       submitLabel={team ? t("common.save") : t("organization.team.create")}
-      successMessage={t("organization.team.saved")}
+      successMessage={
+        team ? t("organization.team.saved") : t("organization.team.created")
+      }
       errorFields={{
         duplicate_team_name: "name",
         inactive_front: "frontId",
@@ -101,7 +103,7 @@ export function TeamForm({
         <InactiveNotice
           kind="team"
           onReactivate={() =>
-            updateTeam({ id: team.id, active: true }).unwrap()
+            updateTeam({ id: team.id, frontId, active: true }).unwrap()
           }
         />
       )}

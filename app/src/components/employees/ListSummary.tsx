@@ -15,7 +15,7 @@ import { getErrorMessage } from "services/http/errors"
 import { layout } from "styles/layout"
 import { colors } from "styles/tokens"
 
-import type { EmployeeSelection } from "../useEmployeeSelection"
+import type { EmployeeSelection } from "./useEmployeeSelection"
 
 type ListSummaryProps = {
   pages: EmployeePage[]

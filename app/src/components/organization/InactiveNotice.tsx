@@ -5,8 +5,10 @@ import { type ReactElement, useTransition } from "react"
 import { useTranslation } from "react-i18next"
 import { getErrorMessage } from "services/http/errors"
 
+import type { DeactivatableKind } from "./DeactivateButton"
+
 type InactiveNoticeProps = {
-  kind: "front" | "team" | "supplier" | "employee"
+  kind: DeactivatableKind
   /** Rejects with the request's error. */
   onReactivate: () => Promise<unknown>
 }

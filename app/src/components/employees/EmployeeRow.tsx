@@ -10,10 +10,11 @@ import { employeesApi } from "services/api/employees"
 import { useAppDispatch } from "store/hooks"
 import { joinDetails } from "utils/joinDetails"
 
-import type { EmployeeSelection } from "../useEmployeeSelection"
+import type { EmployeeSelection } from "./useEmployeeSelection"
 
 type EmployeeRowProps = {
   employee: Employee
+  showsTeam: boolean
   /** Undefined outside the selection mode. */
   isSelected: boolean | undefined
   onSelectionChange: EmployeeSelection["setSelected"]
@@ -21,6 +22,7 @@ type EmployeeRowProps = {
 
 export const EmployeeRow = memo(function EmployeeRow({
   employee,
+  showsTeam,
   isSelected,
   onSelectionChange,
 }: EmployeeRowProps): ReactElement {
@@ -30,7 +32,10 @@ export const EmployeeRow = memo(function EmployeeRow({
   const { id, fullName, registration, teamName, active } = employee
   const content = {
     title: fullName,
-    subtitle: joinDetails(t("common.registration", { registration }), teamName),
+    subtitle: joinDetails(
+      t("common.registration", { registration }),
+      showsTeam && teamName
+    ),
     children: !active && (
       <Tag tone="neutral" icon={Ban} label={t("employees.inactive")} />
     ),

@@ -9,7 +9,7 @@ import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { useMoveEmployeesMutation } from "services/api/employees"
 
-import { toTeamOption } from "../../toTeamOption"
+import { toTeamOption } from "./toTeamOption"
 
 type MoveSheetProps = {
   employeeIds: string[]

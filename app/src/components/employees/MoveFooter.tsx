@@ -1,11 +1,10 @@
 import { Button } from "components/controls/Button"
+import { ButtonPair } from "components/layout/ButtonPair"
 import { Footer } from "components/layout/Footer"
 import { useDisclosure } from "hooks/useDisclosure"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
-import { styles } from "../styles"
 import { MoveSheet } from "./MoveSheet"
 
 type MoveFooterProps = { selectedIds: ReadonlySet<string>; onEnd: () => void }
@@ -18,22 +17,18 @@ export function MoveFooter({
   const sheet = useDisclosure()
   return (
     <Footer>
-      <View style={styles.footerButtons}>
-        <View style={styles.footerButton}>
-          <Button
-            variant="secondary"
-            label={t("employees.selection.cancel")}
-            onPress={onEnd}
-          />
-        </View>
-        <View style={styles.footerButton}>
-          <Button
-            label={t("employees.move.action", { count: selectedIds.size })}
-            isDisabled={selectedIds.size === 0}
-            onPress={sheet.open}
-          />
-        </View>
-      </View>
+      <ButtonPair>
+        <Button
+          variant="secondary"
+          label={t("employees.selection.cancel")}
+          onPress={onEnd}
+        />
+        <Button
+          label={t("employees.move.action", { count: selectedIds.size })}
+          isDisabled={selectedIds.size === 0}
+          onPress={sheet.open}
+        />
+      </ButtonPair>
       {sheet.isOpen && (
         <MoveSheet
           employeeIds={[...selectedIds]}
