@@ -48,8 +48,13 @@ export function SetupChecklist(): ReactElement | null {
         accessibilityLabel={progress}
       />
       <View>
-        {setup.missingSteps.map((step) => (
-          <SetupStepRow key={step} step={step} setup={setup} />
+        {setup.missingSteps.map((step, index) => (
+          <SetupStepRow
+            key={step}
+            step={step}
+            stepNumber={doneCount + index + 1}
+            setup={setup}
+          />
         ))}
       </View>
     </Card>

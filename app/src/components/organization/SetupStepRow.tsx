@@ -1,8 +1,4 @@
-import {
-  type Setup,
-  SETUP_STEPS,
-  type SetupStep,
-} from "@matula/domain/setup/schemas"
+import type { Setup, SetupStep } from "@matula/domain/setup/schemas"
 import { Button } from "components/controls/Button"
 import { Touchable } from "components/controls/Touchable"
 import { Caption } from "components/display/Caption"
@@ -19,6 +15,7 @@ import { useOpenSetupStep } from "./useOpenSetupStep"
 
 type SetupStepRowProps = {
   step: SetupStep
+  stepNumber: number
   setup: Setup
 }
 
@@ -33,7 +30,11 @@ const prerequisites: Partial<Record<SetupStep, SetupStep>> = {
 }
 
 /** A missing step. The first one also shows its explanation and its button. */
-export function SetupStepRow({ step, setup }: SetupStepRowProps): ReactElement {
+export function SetupStepRow({
+  step,
+  stepNumber,
+  setup,
+}: SetupStepRowProps): ReactElement {
   const { t } = useTranslation()
   const openStep = useOpenSetupStep(setup)
   const isNext = step === setup.missingSteps[0]
@@ -46,7 +47,7 @@ export function SetupStepRow({ step, setup }: SetupStepRowProps): ReactElement {
     <>
       <View style={[styles.mark, { backgroundColor: toneBackgrounds[tone] }]}>
         <Text variant="captionStrong" color={tone} allowFontScaling={false}>
-          {SETUP_STEPS.indexOf(step) + 1}
+          {stepNumber}
         </Text>
       </View>
       <Text

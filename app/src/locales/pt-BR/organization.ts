@@ -72,7 +72,7 @@ export const organization = {
     chooseSupervisor:
       "Ninguém foi escolhido para esta equipe. Escolha o supervisor.",
     noSupervisorInFront:
-      "Nenhum supervisor tem acesso à frente {{name}}, então ninguém pode pedir para esta equipe.",
+      "Nenhum supervisor tem acesso a esta frente, então ninguém pode pedir para a equipe.",
     newSupervisor: "Novo supervisor",
     viewUsers: "Ver usuários",
     members: "Funcionários",

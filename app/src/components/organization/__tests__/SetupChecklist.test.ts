@@ -41,7 +41,15 @@ it("offers a later step only when its prerequisite is done", async () => {
   expect(screen.getByRole("button", { name: /Primeira equipe/ })).toBeDisabled()
 })
 
-it("gives way to a confirmation when the last step is done", async () => {
+it("numbers the missing steps after the completed ones", async () => {
+  await renderChecklist(["prices", "employees", "supervisor"])
+
+  expect(
+    await screen.findByRole("button", { name: /^6\s?Funcionários$/ })
+  ).toBeOnTheScreen()
+})
+
+it("is replaced by a confirmation when the last step is done", async () => {
   const { api, emitMessages } = await renderChecklist(["supervisor"])
   await screen.findByText("6 de 7 passos concluídos")
   api.onGet("/setup").reply(200, buildSetup([]))

@@ -80,7 +80,7 @@ export function AuditLogScreen(): ReactElement {
   )
 
   return (
-    <StackScreen title={t("audit.title")} subtitle={company.label}>
+    <StackScreen title={t("audit.title")}>
       <Toolbar>
         <SearchField placeholder={t("audit.search")} {...searchField} />
         <ChipRow onClear={hasChipValues ? clearFilters : undefined}>

@@ -84,7 +84,7 @@ describe("the list", () => {
 })
 
 describe("the selection", () => {
-  it("moves the ticked employees to the chosen team", async () => {
+  it("moves the checked employees to the chosen team", async () => {
     const { api } = await renderEmployees()
     await pressButton("Selecionar")
     await pressControl("checkbox", /Marcar todos/)
@@ -106,7 +106,7 @@ describe("the selection", () => {
     ).toBeOnTheScreen()
   })
 
-  it("ticks the pages that are not loaded with Marcar todos", async () => {
+  it("checks the pages that are not loaded with Marcar todos", async () => {
     const { api } = await renderEmployees(
       threeEmployees.slice(0, 1),
       "second-page"

@@ -9,7 +9,7 @@ import {
   renderOrganizationTab,
   restaurantUser,
 } from "testing/organization"
-import { ids } from "testing/records"
+import { buildId, ids } from "testing/records"
 
 const SUPPLIER_PATH = `/suppliers/${ids.supplier}`
 
@@ -76,6 +76,27 @@ describe("a front without an available restaurant", () => {
       { frontIds: [ids.front, officeFront.id] },
     ])
   })
+})
+
+it("marks a restaurant of all fronts that the front's own restaurant overrides", async () => {
+  const supplierId = buildId(210)
+  await renderOrganizationTab({
+    suppliers: [
+      farmSupplier,
+      { ...farmSupplier, id: supplierId, name: "Bom Prato", frontIds: [] },
+    ],
+    memberships: [
+      restaurantUser,
+      { ...restaurantUser, id: buildId(211), supplierId },
+    ],
+  })
+  await pressButton("Editar Fazenda Boa Vista")
+
+  await pressButton(/Ver ou alterar/)
+
+  expect(screen.getByRole("button", { name: /Bom Prato/ })).toHaveTextContent(
+    /Não recebe os pedidos/
+  )
 })
 
 describe("the restaurant form", () => {

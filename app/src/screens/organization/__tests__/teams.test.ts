@@ -138,9 +138,7 @@ describe("teams", () => {
     await pressButton(/Sem supervisor/)
 
     expect(
-      await screen.findByText(
-        /^Nenhum supervisor tem acesso à frente Fazenda Boa Vista/
-      )
+      await screen.findByText(/^Nenhum supervisor tem acesso a esta frente/)
     ).toBeOnTheScreen()
   })
 })

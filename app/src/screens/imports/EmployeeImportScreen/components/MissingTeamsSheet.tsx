@@ -21,7 +21,7 @@ type MissingTeamsSheetProps = {
   onClose: () => void
 }
 
-/** No team starts ticked: an unknown name may be a typing mistake. */
+/** No team starts checked: an unknown name may be a typing mistake. */
 export function MissingTeamsSheet({
   missingTeams,
   fronts,
@@ -57,7 +57,7 @@ export function MissingTeamsSheet({
         frontId: front.id,
         name,
       })
-      // A retry meets the teams that the previous attempt created.
+      // On a retry, the previous attempt may have created this team.
       if (result.error && !hasErrorCode(result.error, "duplicate_team_name")) {
         return
       }

@@ -30,7 +30,7 @@ type PreviewListProps = {
 
 const OUTCOME_ORDER: RowOutcome[] = ["changed", "created", "unchanged"]
 
-/** The rows that most need a look come first; each group is in file order. */
+/** Rejected rows come first, then `OUTCOME_ORDER`; each group is in file order. */
 function sortRows({
   errors,
   acceptedRows,
@@ -49,38 +49,36 @@ export function PreviewList({
   const { t } = useTranslation()
   const [showsOnlyErrors, setShowsOnlyErrors] = useState(false)
   const allRows = useMemo(() => sortRows(preview), [preview])
-  const { errors } = preview
+  const { errors, acceptedRows } = preview
   const errorsLabel = t("imports.counts.withErrors")
 
   const header = (
     <View style={styles.listHeader}>
       {fileCard}
       <ImportFigures counts={preview} rejectedLabel={errorsLabel} />
-      {errors.length > 0 && (
-        <>
-          <MissingTeamsNotice errors={errors} onTeamsCreated={onRefresh} />
-          <View
-            role="radiogroup"
-            aria-label={t("imports.preview.filter")}
-            style={layout.wrappingRow}
-          >
-            <Chip
-              role="radio"
-              label={joinDetails(
-                t("imports.preview.allRows"),
-                formatNumber(allRows.length)
-              )}
-              isSelected={!showsOnlyErrors}
-              onPress={() => setShowsOnlyErrors(false)}
-            />
-            <Chip
-              role="radio"
-              label={joinDetails(errorsLabel, formatNumber(errors.length))}
-              isSelected={showsOnlyErrors}
-              onPress={() => setShowsOnlyErrors(true)}
-            />
-          </View>
-        </>
+      <MissingTeamsNotice errors={errors} onTeamsCreated={onRefresh} />
+      {errors.length > 0 && acceptedRows.length > 0 && (
+        <View
+          role="radiogroup"
+          aria-label={t("imports.preview.filter")}
+          style={layout.wrappingRow}
+        >
+          <Chip
+            role="radio"
+            label={joinDetails(
+              t("imports.preview.allRows"),
+              formatNumber(allRows.length)
+            )}
+            isSelected={!showsOnlyErrors}
+            onPress={() => setShowsOnlyErrors(false)}
+          />
+          <Chip
+            role="radio"
+            label={joinDetails(errorsLabel, formatNumber(errors.length))}
+            isSelected={showsOnlyErrors}
+            onPress={() => setShowsOnlyErrors(true)}
+          />
+        </View>
       )}
     </View>
   )

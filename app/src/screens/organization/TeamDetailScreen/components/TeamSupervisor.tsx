@@ -47,9 +47,7 @@ export function TeamSupervisor({
   }
   return (
     <Notice
-      message={t("organization.team.noSupervisorInFront", {
-        name: team.frontName,
-      })}
+      message={t("organization.team.noSupervisorInFront")}
       actions={[
         {
           label: t("organization.team.newSupervisor"),
