@@ -5,8 +5,7 @@ import { RuntimeContext } from "hooks/useRuntime"
 import { Navigation } from "navigation/Navigation"
 import { type ReactElement, useEffect, useState } from "react"
 import { ErrorBoundary } from "react-error-boundary"
-import { StatusBar, StyleSheet } from "react-native"
-import { GestureHandlerRootView } from "react-native-gesture-handler"
+import { StatusBar, StyleSheet, View } from "react-native"
 import { SafeAreaProvider } from "react-native-safe-area-context"
 import { Provider } from "react-redux"
 import { RecoveryScreen } from "screens/account/RecoveryScreen/RecoveryScreen"
@@ -26,7 +25,7 @@ export function App({ runtime }: { runtime: Runtime }): ReactElement | null {
   return (
     <RuntimeContext value={runtime}>
       <Provider store={runtime.store}>
-        <GestureHandlerRootView style={styles.root}>
+        <View style={styles.root}>
           <StatusBar barStyle="dark-content" />
           {/* In this order, the bottom inset is zero above the keyboard. */}
           <KeyboardAvoider>
@@ -37,7 +36,7 @@ export function App({ runtime }: { runtime: Runtime }): ReactElement | null {
               <ToastHost />
             </SafeAreaProvider>
           </KeyboardAvoider>
-        </GestureHandlerRootView>
+        </View>
       </Provider>
     </RuntimeContext>
   )

@@ -1,6 +1,11 @@
 import type { Page } from "@playwright/test"
 
-import { getVisibleText, selectPeople, submitDraft } from "../support/actions"
+import {
+  getVisibleText,
+  selectPeople,
+  signInAsUser,
+  submitDraft,
+} from "../support/actions"
 import { INSECURE_HOSTNAME } from "../support/browser"
 import { expect, test } from "../support/fixtures"
 
@@ -19,13 +24,37 @@ function sumBytes(transfers: { byteCount: number }[]) {
   return transfers.reduce((total, { byteCount }) => total + byteCount, 0)
 }
 
-test("the first load transfers at most 600 kB", async ({ openApp }) => {
-  const page = await openApp()
+// Over plain HTTP a browser accepts gzip only, which is larger than Brotli.
+test("the first load transfers at most 600 kB over plain HTTP", async ({
+  backend,
+  openApp,
+}) => {
+  const baseURL = backend.origin.replace("127.0.0.1", INSECURE_HOSTNAME)
+  const page = await openApp({ baseURL })
 
   const transfers = await listTransfers(page)
 
   expect(transfers.some(({ url }) => url.endsWith(".woff2"))).toBe(true)
   expect(sumBytes(transfers)).toBeLessThanOrEqual(600_000)
+})
+
+test("an order is sent when no script loads after the sign-in screen", async ({
+  backend,
+  company,
+  openApp,
+}) => {
+  const page = await openApp()
+  await page.route("/assets/*.js", (route) => route.abort())
+  const failedRequest = page.waitForEvent("requestfailed")
+  await signInAsUser(page, backend, company.supervisor.email)
+  await failedRequest
+  await selectPeople(page, 1)
+
+  await submitDraft(page)
+
+  await expect(
+    page.getByRole("dialog", { name: "Pedido nº 1 enviado" })
+  ).toBeVisible()
 })
 
 test("a second visit takes every asset from the cache", async ({ openApp }) => {

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import { loadDraggableSurface } from "components/sheets/sheetSurface"
 import { useIsWideLayout } from "hooks/useIsWideLayout"
+import { useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { ProfileTabScreen } from "screens/account/ProfileScreen/ProfileScreen"
 import { DashboardScreen } from "screens/dashboard/DashboardScreen/DashboardScreen"
@@ -83,6 +85,11 @@ export const HomeTabs = createBottomTabNavigator({
 }).with(function ResponsiveTabs({ Navigator }) {
   const { t } = useTranslation()
   const tabBarPosition = useIsWideLayout() ? "left" : "bottom"
+
+  useEffect(() => {
+    void loadDraggableSurface()
+  }, [])
+
   return (
     <Navigator
       screenOptions={({ route }) => ({

@@ -1,11 +1,11 @@
-import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet"
 import { useIsFocused } from "@react-navigation/native"
 import { Caption } from "components/display/Caption"
 import { Text } from "components/display/Text"
 import { KeyboardAvoider } from "components/layout/KeyboardAvoider"
-import { type ReactElement, type ReactNode, useState } from "react"
+import { type ReactElement, type ReactNode, useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
 import {
+  Keyboard,
   Modal,
   Pressable,
   ScrollView,
@@ -13,10 +13,11 @@ import {
   useWindowDimensions,
   View,
 } from "react-native"
-import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { layout } from "styles/layout"
 import { colors, radii, sizes, spacing } from "styles/tokens"
+
+import { getSheetSurface } from "./sheetSurface"
 
 type SheetProps = {
   title: string
@@ -34,10 +35,6 @@ type SheetProps = {
 /** The handle, and the strip of backdrop that stays visible above it. */
 const TOP_CLEARANCE = 56
 
-function SheetHandle(): ReactElement {
-  return <View style={styles.handle} />
-}
-
 /**
  * A bottom sheet, open while it is mounted. The `Modal` closes it on Android's
  * back button and on Escape, and keeps the screen reader's focus inside it.
@@ -52,12 +49,17 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation()
+  // Read once: replacing the surface would remount the content.
+  const [{ Root, Panel }] = useState(getSheetSurface)
   // A notification can push a screen over the one that has the sheet.
   const isScreenFocused = useIsFocused()
   const insets = useSafeAreaInsets()
   const windowHeight = useWindowDimensions().height
   const [availableHeight, setAvailableHeight] = useState(windowHeight)
   const maxHeight = availableHeight - insets.top - TOP_CLEARANCE
+
+  // `KeyboardAvoider` does not see a keyboard that was open before it mounted.
+  useEffect(() => Keyboard.dismiss(), [])
 
   function requestClose(): void {
     if (!isBusy) {
@@ -74,7 +76,7 @@ export function Sheet({
       aria-label={title}
       onRequestClose={requestClose}
     >
-      <GestureHandlerRootView style={styles.backdrop}>
+      <Root style={styles.backdrop}>
         <KeyboardAvoider>
           <Pressable
             role="button"
@@ -88,51 +90,35 @@ export function Sheet({
               setAvailableHeight(event.nativeEvent.layout.height)
             }
           >
-            <BottomSheet
-              accessible={false}
-              accessibilityRole="none"
-              accessibilityLabel={null}
-              animationConfigs={{ duration: 200 }}
-              enablePanDownToClose={!isBusy}
-              enableContentPanningGesture={false}
-              android_keyboardInputMode="adjustResize"
-              backgroundComponent={null}
-              handleComponent={SheetHandle}
-              style={styles.sheet}
-              onClose={onClose}
-            >
-              <BottomSheetView>
-                <View
-                  style={[
-                    { maxHeight, paddingBottom: insets.bottom + spacing.lg },
-                    isFullHeight && { height: maxHeight },
-                  ]}
-                >
-                  <View style={styles.header}>
-                    <Text role="heading" variant="title">
-                      {title}
-                    </Text>
-                    {Boolean(subtitle) && <Caption>{subtitle}</Caption>}
-                  </View>
-                  {isFullHeight ? (
-                    children
-                  ) : (
-                    <ScrollView
-                      keyboardShouldPersistTaps="handled"
-                      contentContainerStyle={[layout.gutter, layout.stack]}
-                    >
-                      {children}
-                    </ScrollView>
-                  )}
-                  {Boolean(footer) && (
-                    <View style={styles.footer}>{footer}</View>
-                  )}
+            <Panel style={styles.sheet} canClose={!isBusy} onClose={onClose}>
+              <View
+                style={[
+                  { maxHeight, paddingBottom: insets.bottom + spacing.lg },
+                  isFullHeight && { height: maxHeight },
+                ]}
+              >
+                <View style={styles.header}>
+                  <Text role="heading" variant="title">
+                    {title}
+                  </Text>
+                  {Boolean(subtitle) && <Caption>{subtitle}</Caption>}
                 </View>
-              </BottomSheetView>
-            </BottomSheet>
+                {isFullHeight ? (
+                  children
+                ) : (
+                  <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={[layout.gutter, layout.stack]}
+                  >
+                    {children}
+                  </ScrollView>
+                )}
+                {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+              </View>
+            </Panel>
           </View>
         </KeyboardAvoider>
-      </GestureHandlerRootView>
+      </Root>
     </Modal>
   )
 }
@@ -157,15 +143,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
-  },
-  handle: {
-    width: 40,
-    height: 4,
-    alignSelf: "center",
-    marginTop: spacing.sm,
-    marginBottom: spacing.md,
-    borderRadius: radii.pill,
-    backgroundColor: colors.chipBorder,
   },
   header: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   footer: {

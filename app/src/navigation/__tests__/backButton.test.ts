@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native"
 import { navigationRef } from "navigation/navigationRef"
+import { Keyboard } from "react-native"
 import {
   pressButton,
   pressControl,
@@ -20,6 +21,14 @@ describe("a sheet", () => {
     await screen.findByText(SHEET_TITLE)
     return app
   }
+
+  it("closes the keyboard when it opens", async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, "dismiss")
+
+    await renderSheet()
+
+    expect(dismissKeyboard).toHaveBeenCalled()
+  })
 
   it("closes on the back button, keeping its screen", async () => {
     await renderSheet()
