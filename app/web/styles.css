@@ -32,6 +32,11 @@ body {
   display: flex;
 }
 
+/* The splash, while the script downloads. */
+#root:empty {
+  background: url("./favicon.svg") center / 72px no-repeat;
+}
+
 /* A focused field shows a dark border instead. */
 input,
 textarea {
