@@ -28,6 +28,8 @@ export function List<Item>({
       // The default would leave a new first row above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
+      // Lets a keyboard scroll a list whose rows are not controls.
+      tabIndex={0}
       {...listProps}
     />
   )
