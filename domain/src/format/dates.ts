@@ -3,7 +3,7 @@ import { parseISO } from "date-fns/parseISO"
 import type { Period } from "../time/calendar"
 import { toLocalDateTime } from "../time/localTime"
 
-export const MONTH_NAMES = [
+const MONTH_NAMES = [
   "janeiro",
   "fevereiro",
   "março",

@@ -9,7 +9,7 @@ import {
 
 const MAX_CHOSEN_FRONTS = 500
 
-export const FRONT_KINDS = ["external", "internal"] as const
+const FRONT_KINDS = ["external", "internal"] as const
 export type FrontKind = (typeof FRONT_KINDS)[number]
 
 export const frontSchema = z.object({

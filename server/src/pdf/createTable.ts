@@ -20,7 +20,7 @@ const CELL_PADDING = 4
 /** With room for fewer rows, a table starts on the next page. */
 const MIN_FIRST_PAGE_ROWS = 3
 
-export type PdfColumn = {
+type PdfColumn = {
   title: string
   /** Relative to the other columns' weights. */
   weight: number

@@ -19,7 +19,7 @@ import {
   toneBackgrounds,
 } from "styles/tokens"
 
-export type NoticeAction = {
+type NoticeAction = {
   label: string
   onPress: () => void
   isDisabled?: boolean
