@@ -36,10 +36,11 @@ test("the code screen's URL asks for the e-mail first", async ({ openApp }) => {
 test("the session and the open screen survive a reload", async ({
   backend,
   company,
-  openAppAs,
+  openApp,
 }) => {
   const order = await createOrder(backend, company)
-  const page = await openAppAs(company.supervisor)
+  const page = await openApp()
+  await signInAsUser(page, backend, company.supervisor.email)
   await openTab(page, "Pedidos")
   await tapButton(page, "nº 1")
   await page.waitForURL(`/pedidos/${order.id}`)
