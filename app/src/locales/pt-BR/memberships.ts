@@ -1,6 +1,7 @@
 export const memberships = {
   title: "Usuários",
   search: "Buscar nome ou e-mail",
+  roleFilter: "Perfil de acesso",
   add: "Novo acesso",
   ownName: "{{name}} (você)",
   empty: {

@@ -45,8 +45,8 @@ it("numbers the missing steps after the completed ones", async () => {
   await renderChecklist(["prices", "employees", "supervisor"])
 
   expect(
-    await screen.findByRole("button", { name: /^6\s?Funcionários$/ })
-  ).toBeOnTheScreen()
+    await screen.findByRole("button", { name: "Funcionários" })
+  ).toHaveTextContent(/^6/)
 })
 
 it("is replaced by a confirmation when the last step is done", async () => {

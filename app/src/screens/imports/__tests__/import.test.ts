@@ -165,6 +165,18 @@ it("creates a missing team and repeats the dry run", async () => {
   ])
 })
 
+it("shows the progress of creating the missing teams", async () => {
+  const { api, pickFile } = await openImport()
+  api.onPost("/teams").reply(() => new Promise(() => {}))
+  await pickFile()
+  await pressButton("Criar a equipe que falta")
+  await pressControl("checkbox", /Plantio 9/)
+
+  await pressButton("Criar 1 equipe")
+
+  expect(screen.getByText("Criando 1 de 1…")).toBeOnTheScreen()
+})
+
 it("asks which sheet to import when several list employees", async () => {
   const { pickFile } = await openImport()
   const bytes = writeWorkbook({

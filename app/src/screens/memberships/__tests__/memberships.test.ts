@@ -87,7 +87,7 @@ it("finds a user by a name typed without accents", async () => {
 
 it("clears the filters with one chip", async () => {
   await openUsersTab()
-  await pressButton("Perfil")
+  await pressButton("Perfil de acesso")
   await pressControl("checkbox", "Supervisor")
   await pressButton("Aplicar")
 

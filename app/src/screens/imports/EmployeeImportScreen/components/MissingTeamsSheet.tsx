@@ -36,6 +36,7 @@ export function MissingTeamsSheet({
     fronts.length === 1 ? fronts[0]?.id : undefined
   )
   const [hasSubmitted, setHasSubmitted] = useState(false)
+  const [currentNumber, setCurrentNumber] = useState(0)
   const front = fronts.find(({ id }) => id === frontId)
 
   /** Even a failed attempt may have created some of the teams. */
@@ -51,7 +52,8 @@ export function MissingTeamsSheet({
     if (!front) {
       return
     }
-    for (const name of names) {
+    for (const [index, name] of names.entries()) {
+      setCurrentNumber(index + 1)
       const result = await createTeam({
         companyId: front.companyId,
         frontId: front.id,
@@ -90,7 +92,14 @@ export function MissingTeamsSheet({
       />
       <RequestErrorNotice error={error} />
       <Button
-        label={t("imports.missingTeams.create", { count: names.length })}
+        label={
+          isLoading
+            ? t("imports.missingTeams.creating", {
+                currentNumber,
+                teamCount: names.length,
+              })
+            : t("imports.missingTeams.create", { count: names.length })
+        }
         isDisabled={names.length === 0}
         isLoading={isLoading}
         onPress={createTeams}
@@ -107,7 +116,7 @@ export function MissingTeamsSheet({
         description: formatCount(rowCount, "person"),
       }))}
       checkedValues={names}
-      onPressOption={(name) => setNames(xor(names, [name]))}
+      onPressOption={(name) => !isLoading && setNames(xor(names, [name]))}
       footer={footer}
       isBusy={isLoading}
       onClose={closeSheet}

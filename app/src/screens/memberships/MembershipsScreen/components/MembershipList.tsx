@@ -67,7 +67,7 @@ export function MembershipList({
         />
         <ChipRow onClear={hasChipValues ? clearFilters : undefined}>
           <OptionFilter
-            title={t("memberships.form.role")}
+            title={t("memberships.roleFilter")}
             options={toOptions(roleLabels)}
             values={filters.roles}
             onChange={(roles) => setFilters({ ...filters, roles })}
