@@ -47,3 +47,18 @@ describe.each(adminChanges)("$name", ({ send, expectedLine }) => {
     expect((await admin.get(`/orders/${order.id}`)).json()).toEqual(order)
   })
 })
+
+// An order refers to these records by id, as the filters and reports do.
+it("shows the new names of a past order's front, team and supplier", async () => {
+  const { admin, order, front, team, supplierPath } = await createScenario()
+
+  await admin.patch(`/fronts/${front.id}`, { name: "Sede" })
+  await admin.patch(`/teams/${team.id}`, { name: "Poda" })
+  await admin.patch(supplierPath, { name: "Fogão" })
+
+  expect((await admin.get(`/orders/${order.id}`)).json()).toMatchObject({
+    frontName: "Sede",
+    teamName: "Poda",
+    supplierName: "Fogão",
+  })
+})
