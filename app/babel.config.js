@@ -29,8 +29,17 @@ module.exports = {
   ],
   env: {
     test: {
-      // Loads a module on first use, as Metro's inline requires do.
-      presets: [[PRESET, { lazyImportExportTransform: () => true }]],
+      presets: [
+        [
+          PRESET,
+          {
+            // Loads a module on first use, as Metro's inline requires do.
+            lazyImportExportTransform: () => true,
+            // Keeps native classes, which render faster than transpiled ones.
+            unstable_transformProfile: "hermes-stable",
+          },
+        ],
+      ],
       // Metro implements `import()` itself; Jest does not.
       plugins: ["@babel/plugin-transform-dynamic-import"],
     },

@@ -23,6 +23,8 @@ module.exports = {
   transform: { "\\.mjs$": "babel-jest" },
   transformIgnorePatterns: [
     `node_modules/(?!${untranspiledPackages.join("|")})`,
+    // Their CommonJS builds need no transform.
+    "node_modules/.*/(lib/commonjs|cjs|Renderer/implementations)/.*\\.c?js$",
   ],
   setupFiles: [
     "react-native-gesture-handler/jestSetup",

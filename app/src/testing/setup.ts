@@ -13,6 +13,8 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 
 // React captures a stack for every element, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 10
+// React times every component, and the preset's mock would record each call.
+performance.now = Date.now
 
 setUpTests()
 configure({ asyncUtilTimeout: 5000 })
