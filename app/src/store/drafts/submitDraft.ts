@@ -4,7 +4,7 @@ import { hasErrorCode } from "services/http/errors"
 import type { AppDispatch, AppThunk } from "store/createStore"
 
 import { addPeople, updateDraft } from "./editDraft"
-import { deleteDraft, type Draft, saveDraft } from "./slice"
+import { deleteDraft, type Draft, saveDraft, selectDraft } from "./slice"
 
 export type SentOrder = {
   order: Order
@@ -89,7 +89,9 @@ export function submitDraft(draft: Draft): AppThunk<Promise<SubmitOutcome>> {
     dispatch(saveDraft({ ...draft, isUnconfirmed: true }))
     try {
       const { order, isEdited } = await requestOrder(dispatch, draft)
-      const remainingCount = replaceDraft(dispatch, draft, order)
+      // People can be ticked while a retry from Today's notice is pending.
+      const currentDraft = selectDraft(getState(), draft) ?? draft
+      const remainingCount = replaceDraft(dispatch, currentDraft, order)
       return { kind: "sent", order, isEdited, remainingCount }
     } catch (error) {
       if (isOutcomeUnknown(error)) {

@@ -127,6 +127,19 @@ it("retries from Today's notice with the reviewed restaurant", async () => {
   expect(listRequestBodies(api, "/orders")[1].supplierId).toBe(ids.supplier)
 })
 
+it("keeps a person who is ticked during a slow retry", async () => {
+  const { api } = await renderUnconfirmedDraft()
+  api.onPost("/orders").withDelayInMs(5000).reply(200, buildOrder())
+  await pressHardwareBack()
+  await pressButton("Tentar novamente")
+
+  await pressControl("checkbox", /João/)
+  await advanceTime(5000)
+
+  await pressButton("Concluir")
+  expect(screen.getByRole("checkbox", { name: /João/ })).toBeChecked()
+})
+
 it("retries an unconfirmed submit after midnight with its own date", async () => {
   const { api } = await renderUnconfirmedDraft()
   jest.setSystemTime(new Date("2027-01-09T00:05:00-03:00"))
