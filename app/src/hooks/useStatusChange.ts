@@ -4,7 +4,7 @@ import { showErrorToast, showSuccessToast } from "components/feedback/toasts"
 import { useTranslation } from "react-i18next"
 import { useChangeOrderStatusMutation } from "services/api/orders"
 import { updateCachedOrder } from "services/api/updateCachedOrder"
-import { getErrorMessage } from "services/http/errors"
+import { getErrorMessage, hasErrorCode } from "services/http/errors"
 import { useAppDispatch } from "store/hooks"
 
 type StatusChangeControls = {
@@ -37,7 +37,12 @@ export function useStatusChange(order: OrderSummary): StatusChangeControls {
           orderNumber: order.orderNumber,
         })
       )
-    } else {
+      return
+    }
+    // The cancellation sheet shows `error` itself, but a conflict closes it.
+    const isShownInSheet =
+      toStatus === "cancelled" && !hasErrorCode(result.error, "status_conflict")
+    if (!isShownInSheet) {
       showErrorToast(getErrorMessage(result.error))
     }
   }

@@ -49,6 +49,34 @@ it("sends the cancellation's reason", async () => {
   ])
 })
 
+it("shows a failed cancellation's error once", async () => {
+  const { api } = await openOrder("supervisor", buildOrder())
+  api.onPost(STATUS_PATH).timeout()
+  await pressButton("Cancelar pedido")
+
+  await pressButton("Confirmar cancelamento")
+
+  expect(screen.getAllByText(/O servidor demorou a responder/)).toHaveLength(1)
+})
+
+it("reports a cancellation that lost the race with the restaurant", async () => {
+  const { api } = await openOrder("supervisor", buildOrder())
+  api.onPost(STATUS_PATH).reply(409, {
+    code: "status_conflict",
+    message: "Pedido já atualizado",
+    details: {},
+  })
+  api
+    .onGet(`/orders/${ids.order}`)
+    .reply(200, buildOrder({ status: "preparing" }))
+  await pressButton("Cancelar pedido")
+
+  await pressButton("Confirmar cancelamento")
+
+  expect(screen.getByText("Pedido já atualizado")).toBeOnTheScreen()
+  expect(queryStatusButton()).toBeNull()
+})
+
 it("requires a reason once the service date has passed", async () => {
   const { api } = await openOrder(
     "supervisor",
