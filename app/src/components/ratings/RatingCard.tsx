@@ -27,6 +27,7 @@ export function RatingCard({
   const nonCompliantCount = criteria.filter(
     ({ compliant }) => !compliant
   ).length
+  const hasComments = criteria.some(({ comment }) => comment !== null)
 
   return (
     <Card
@@ -44,7 +45,9 @@ export function RatingCard({
         />
         {isNew && <Tag tone="info" label={t("ratings.card.new")} />}
       </View>
-      <CriterionResults criteria={criteria} />
+      {(nonCompliantCount > 0 || hasComments) && (
+        <CriterionResults criteria={criteria} />
+      )}
       {rating.note !== null && (
         <Card>
           <Text>{rating.note}</Text>

@@ -73,6 +73,21 @@ it("tags a rating as new only during the first visit", async () => {
   expect(screen.queryByText("Nova")).toBeNull()
 })
 
+it("omits the criteria of a compliant rating without comments", async () => {
+  const criteria = buildRating().criteria.map(({ code }) => ({
+    code,
+    compliant: true,
+    comment: null,
+  }))
+  await renderRestaurant([buildRating({ criteria })])
+
+  await openFeedback()
+
+  const card = screen.getByLabelText("Avaliação do pedido nº 1042")
+  expect(card).toHaveTextContent(/Tudo conforme/)
+  expect(card).not.toHaveTextContent(/Higiene/)
+})
+
 it("lists the non-compliant criteria first", async () => {
   await renderRestaurant([buildRating()])
 
