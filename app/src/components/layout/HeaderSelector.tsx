@@ -22,7 +22,7 @@ export function HeaderSelector({
   onPress,
 }: HeaderSelectorProps): ReactElement {
   const text = (
-    <Text color="textSecondary" numberOfLines={1} style={layout.shrink}>
+    <Text color="textSecondary" numberOfLines={2} style={layout.shrink}>
       {label}
     </Text>
   )
@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginTop: -19,
     marginBottom: -spacing.sm,
-    paddingTop: 11,
+    paddingTop: 19,
+    paddingBottom: spacing.sm,
   },
 })

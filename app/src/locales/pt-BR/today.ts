@@ -52,7 +52,7 @@ export const today = {
     repeatedMeal_one:
       "{{names}} já tem {{meals}} no pedido nº\u00a0{{orderNumber}} ({{type}}).",
     repeatedMeal_other:
-      "{{names}} já têm {{meals}} no pedido nº\u00a0{{orderNumber}} ({{type}}).",
+      "{{count, number}} pessoas já têm {{meals}} no pedido nº\u00a0{{orderNumber}} ({{type}}): {{names}}.",
     submit: "Enviar pedido",
   },
   failures: {

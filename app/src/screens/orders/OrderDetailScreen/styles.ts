@@ -3,7 +3,6 @@ import { colors, radii, spacing } from "styles/tokens"
 
 export const styles = StyleSheet.create({
   overview: { gap: spacing.md, paddingTop: spacing.lg },
-  statusTags: { alignItems: "flex-end", gap: spacing.xs },
   callButton: { alignSelf: "center", marginVertical: -spacing.sm },
   section: { gap: spacing.xs },
   registration: { maxWidth: "35%" },

@@ -32,21 +32,21 @@ export function OrderOverview({ order }: { order: Order }): ReactElement {
 
   return (
     <View style={styles.overview}>
-      <View style={layout.row}>
-        <View style={layout.fill}>
-          <Text variant="heading">
+      <View style={styles.section}>
+        <View style={layout.row}>
+          <Text variant="heading" style={layout.fill}>
             {isRestaurant ? order.companyName : order.supplierName}
           </Text>
-          <Caption>
+          <OrderStatusChip status={order.status} />
+        </View>
+        <View style={layout.row}>
+          <Caption style={layout.fill}>
             {joinDetails(
               needsCompanyName && order.companyName,
               order.frontName,
               order.teamName
             )}
           </Caption>
-        </View>
-        <View style={styles.statusTags}>
-          <OrderStatusChip status={order.status} />
           <OverdueTag order={order} />
         </View>
       </View>

@@ -57,8 +57,8 @@ export const QueueCard = memo(function QueueCard({
           <Caption>
             {joinDetails(
               order.companyName,
-              order.teamName,
-              t("orders.number", { orderNumber })
+              t("orders.number", { orderNumber }),
+              order.teamName
             )}
           </Caption>
         </View>
