@@ -6,16 +6,16 @@ import { useDisclosure } from "hooks/useDisclosure"
 import UserPlus from "lucide-react-native/icons/user-plus"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
+import type { DraftKey } from "store/drafts/slice"
 
-import type { OrderDraft } from "../useOrderDraft"
 import { GuestList } from "./GuestList"
 
 export function AddGuestButton({
   team,
-  orderDraft,
+  draftKey,
 }: {
   team: Team
-  orderDraft: OrderDraft
+  draftKey: DraftKey
 }): ReactElement {
   const { t } = useTranslation()
   const sheet = useDisclosure()
@@ -34,7 +34,7 @@ export function AddGuestButton({
           footer={<Button label={t("common.done")} onPress={sheet.close} />}
           onClose={sheet.close}
         >
-          <GuestList team={team} orderDraft={orderDraft} />
+          <GuestList team={team} draftKey={draftKey} />
         </Sheet>
       )}
     </>

@@ -8,18 +8,18 @@ import SearchX from "lucide-react-native/icons/search-x"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useListEmployeesInfiniteQuery } from "services/api/employees"
+import type { DraftKey } from "store/drafts/slice"
 
-import type { OrderDraft } from "../useOrderDraft"
 import { useReservations } from "../useReservations"
 import { PersonRow } from "./PersonRow"
 
 /** The active employees of the other teams in scope. */
 export function GuestList({
   team,
-  orderDraft,
+  draftKey,
 }: {
   team: Team
-  orderDraft: OrderDraft
+  draftKey: DraftKey
 }): ReactElement {
   const { t } = useTranslation()
   const { field: searchField, searchText } = useServerSearch()
@@ -30,10 +30,7 @@ export function GuestList({
     searchText,
   })
   const employees = query.currentData?.pages.flatMap((page) => page.items) ?? []
-  const { conflictsByEmployeeId } = useReservations(
-    orderDraft.draftKey,
-    employees
-  )
+  const { conflictsByEmployeeId } = useReservations(draftKey, employees)
 
   return (
     <>
@@ -54,8 +51,7 @@ export function GuestList({
             person={{ id, fullName, registration, teamId, teamName }}
             relation="guest"
             conflict={conflictsByEmployeeId.get(id)}
-            isSelected={orderDraft.selectedIds.has(id)}
-            onChange={orderDraft.setPersonSelected}
+            draftKey={draftKey}
           />
         )}
       />

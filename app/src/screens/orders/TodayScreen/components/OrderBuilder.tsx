@@ -13,7 +13,7 @@ import { useDisclosure } from "hooks/useDisclosure"
 import uniq from "lodash/uniq"
 import SearchX from "lucide-react-native/icons/search-x"
 import Users from "lucide-react-native/icons/users"
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useDeferredValue, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import type { SentOrder } from "store/drafts/submitDraft"
@@ -122,29 +122,36 @@ export function OrderBuilder({
       />
     )
 
+  const list = (
+    <List
+      data={visibleCandidates}
+      keyExtractor={({ person }) => person.id}
+      renderItem={({ item: { person, relation } }) => (
+        <PersonRow
+          person={person}
+          relation={relation}
+          conflict={conflictsByEmployeeId.get(person.id)}
+          draftKey={draftKey}
+        />
+      )}
+      onRefresh={onRefresh}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      ListFooterComponent={
+        teams.length > 1 ? (
+          <AddGuestButton team={team} draftKey={draftKey} />
+        ) : null
+      }
+    />
+  )
+  // A tick paints its own row and the footer first, and the rest of the list
+  // later. Another draft's list is never deferred: a tap must not edit the old one.
+  const deferredList = useDeferredValue(list)
+  const isSameDraft = useDeferredValue(draftKey) === draftKey
+
   return (
     <>
-      <List
-        data={visibleCandidates}
-        keyExtractor={({ person }) => person.id}
-        renderItem={({ item: { person, relation } }) => (
-          <PersonRow
-            person={person}
-            relation={relation}
-            conflict={conflictsByEmployeeId.get(person.id)}
-            isSelected={selectedIds.has(person.id)}
-            onChange={orderDraft.setPersonSelected}
-          />
-        )}
-        onRefresh={onRefresh}
-        ListHeaderComponent={header}
-        ListEmptyComponent={emptyState}
-        ListFooterComponent={
-          teams.length > 1 ? (
-            <AddGuestButton team={team} orderDraft={orderDraft} />
-          ) : null
-        }
-      />
+      {isSameDraft ? deferredList : list}
       {isEveryoneOrdered && selectedIds.size === 0 ? (
         <AllOrderedFooter
           companyId={team.companyId}

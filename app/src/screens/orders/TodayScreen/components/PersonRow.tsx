@@ -2,7 +2,13 @@ import type { Reservation } from "@matula/domain/rosters/schemas"
 import { SelectionRow } from "components/lists/SelectionRow"
 import { memo, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import type { DraftPerson } from "store/drafts/slice"
+import { addPeople, removePeople } from "store/drafts/editDraft"
+import {
+  type DraftKey,
+  type DraftPerson,
+  selectDraft,
+} from "store/drafts/slice"
+import { useAppDispatch, useAppSelector } from "store/hooks"
 import { joinDetails } from "utils/joinDetails"
 
 import type { Candidate } from "../useCandidates"
@@ -11,8 +17,7 @@ type PersonRowProps = {
   person: DraftPerson
   relation: Candidate["relation"]
   conflict: Reservation | undefined
-  isSelected: boolean
-  onChange: (person: DraftPerson, isSelected: boolean) => void
+  draftKey: DraftKey
 }
 
 /** A ticked person is never locked, so that a conflict can be unticked. */
@@ -20,10 +25,24 @@ export const PersonRow = memo(function PersonRow({
   person,
   relation,
   conflict,
-  isSelected,
-  onChange,
+  draftKey,
 }: PersonRowProps): ReactElement {
   const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const isSelected = useAppSelector((state) =>
+    Boolean(
+      selectDraft(state, draftKey)?.people.some(({ id }) => id === person.id)
+    )
+  )
+
+  function togglePerson(): void {
+    dispatch(
+      isSelected
+        ? removePeople(draftKey, [person.id])
+        : addPeople(draftKey, [person])
+    )
+  }
+
   const subtitle = conflict
     ? joinDetails(
         t("today.alreadyOrdered", { orderNumber: conflict.orderNumber }),
@@ -45,7 +64,7 @@ export const PersonRow = memo(function PersonRow({
       subtitleColor={needsAttention ? "error" : "textSecondary"}
       isChecked={isSelected}
       isLocked={conflict !== undefined && !isSelected}
-      onPress={() => onChange(person, !isSelected)}
+      onPress={togglePerson}
     />
   )
 })
