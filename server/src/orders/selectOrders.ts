@@ -14,7 +14,8 @@ type OrderSelection = SelectQueryBuilder<
   Omit<OrderSummary, "people">
 >
 
-export const hasRatingExpression = sql<boolean>`EXISTS (SELECT FROM ratings WHERE ratings.order_id = orders.id)`
+// For EXISTS, PostgreSQL may hash every rating, however small the LIMIT.
+export const hasRatingExpression = sql<boolean>`((SELECT order_id FROM ratings WHERE ratings.order_id = orders.id) IS NOT NULL)`
 
 /** The fields that the list and the detail of orders in scope share. */
 export function selectOrders(db: Database, scope: AccessScope): OrderSelection {
