@@ -24,6 +24,9 @@ function DraggablePanel({
       animationConfigs={{ duration: 200 }}
       enablePanDownToClose={canClose}
       enableContentPanningGesture={false}
+      // Over-drag pads the sheet's bottom, and a browser can scroll that into view.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       android_keyboardInputMode="adjustResize"
       backgroundComponent={null}
       handleComponent={SheetHandle}
