@@ -1,7 +1,8 @@
 import { useState } from "react"
 import { useDebounce } from "use-debounce"
 
-const DEBOUNCE_MS = 250
+// Longer than the interval between two keys on a phone.
+const DEBOUNCE_MS = 350
 
 type ServerSearch = {
   /** Props for `SearchField`. */
