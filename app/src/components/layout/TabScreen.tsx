@@ -47,6 +47,10 @@ export function TabScreen({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  header: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
   titleRow: { minHeight: sizes.touchTarget },
 })
