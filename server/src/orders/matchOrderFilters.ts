@@ -9,6 +9,9 @@ import { type Condition, matchAny } from "../database/conditions"
 import type { Tables } from "../database/tables"
 import { hasRatingExpression } from "./selectOrders"
 
+/** More people's orders are dense enough to find by scanning the latest ones. */
+const MAX_PRESORTED_EMPLOYEES = 50
+
 const eb = expressionBuilder<Tables, "orders">()
 
 const priceColumns = {
@@ -27,6 +30,13 @@ export function matchOverdueOrders(now: Date): Condition {
 }
 
 export function matchOrdersOfEmployees(employeeIds: string[]): Condition {
+  if (employeeIds.length <= MAX_PRESORTED_EMPLOYEES) {
+    // With the matches sorted by date, PostgreSQL reads only a page of orders.
+    return sql`(orders.service_date, orders.id) IN (
+      SELECT DISTINCT service_date, order_id FROM order_people
+      WHERE employee_id = ANY(${employeeIds}) ORDER BY service_date DESC
+    )`
+  }
   return eb.exists(
     eb
       .selectFrom("orderPeople")
