@@ -9,8 +9,8 @@ import { type Condition, matchAny } from "../database/conditions"
 import type { Tables } from "../database/tables"
 import { hasRatingExpression } from "./selectOrders"
 
-/** More people's orders are dense enough to find by scanning the latest ones. */
-const MAX_PRESORTED_EMPLOYEES = 50
+/** For more people, sorting every match is slower than scanning the latest orders. */
+const MAX_PRESORTED_EMPLOYEES = 16
 
 const eb = expressionBuilder<Tables, "orders">()
 
