@@ -12,7 +12,6 @@ import type { AccessScope } from "../access/scope"
 import { matchTeamsInScope } from "../access/scopeConditions"
 import type { Database } from "../database/createDatabase"
 import { ApiError } from "../http/ApiError"
-import { selectPrices } from "../settings/selectPrices"
 import { selectOrdersOfEmployee } from "./selectOrdersOfEmployee"
 
 function findEmployeeRecord(
@@ -56,19 +55,30 @@ async function listEntries(
       "orders.coffeeQty",
       "orders.lunchQty",
       "orders.dinnerQty",
-      selectPrices("orders").as("pricesCents"),
+      "orders.priceCoffee",
+      "orders.priceLunch",
+      "orders.priceDinner",
     ])
     .where("orderPeople.serviceDate", ">=", startDate)
     .where("orderPeople.serviceDate", "<=", endDate)
     .execute()
 
-  return orders.map(({ ownTeamId, pricesCents, ...order }) => {
+  return orders.map((order) => {
     const quantities = getQuantitiesPerPerson(order)
     return {
-      ...order,
+      orderId: order.orderId,
+      orderNumber: order.orderNumber,
+      serviceDate: order.serviceDate,
+      status: order.status,
+      teamId: order.teamId,
+      teamName: order.teamName,
+      isGuest: order.ownTeamId !== order.teamId,
+      totalCents: calculateTotalCents(quantities, {
+        coffee: order.priceCoffee,
+        lunch: order.priceLunch,
+        dinner: order.priceDinner,
+      }),
       ...quantities,
-      totalCents: calculateTotalCents(quantities, pricesCents),
-      isGuest: ownTeamId !== order.teamId,
     }
   })
 }
