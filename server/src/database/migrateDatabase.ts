@@ -12,6 +12,7 @@ import * as immutableHistory from "./migrations/008_immutable_history"
 import * as orderReminders from "./migrations/009_order_reminders"
 import * as formerNames from "./migrations/010_former_names"
 import * as accessNotifications from "./migrations/011_access_notifications"
+import * as searchIndexes from "./migrations/012_search_indexes"
 
 const migrations: Record<string, Migration> = {
   "001_organization": organization,
@@ -25,6 +26,7 @@ const migrations: Record<string, Migration> = {
   "009_order_reminders": orderReminders,
   "010_former_names": formerNames,
   "011_access_notifications": accessNotifications,
+  "012_search_indexes": searchIndexes,
 }
 
 /** Kysely holds an advisory lock, so several processes can start together. */

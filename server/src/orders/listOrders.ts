@@ -12,6 +12,7 @@ import type { Database } from "../database/createDatabase"
 import { createPage, decodeCursor } from "../http/pagination"
 import { matchOrderFilters } from "./matchOrderFilters"
 import { matchOrderSearch } from "./matchOrderSearch"
+import { matchOrdersOfEmployees } from "./matchOrdersOfEmployees"
 import { selectOrders } from "./selectOrders"
 
 const sortKeySchema = z.object({
@@ -46,7 +47,8 @@ export async function listOrders(
     .selectFrom("orders")
     .select(["id", "serviceDate", "orderNumber", "companyId"])
     .where(matchOrderFilters(query, now))
-    .where(await matchOrderSearch(db, memberships, query.searchText))
+    .where(await matchOrdersOfEmployees(db, query.employeeId, query))
+    .where(await matchOrderSearch(db, memberships, query))
     .where(matchOrdersAfter(query.cursor))
     .orderBy(latestFirst)
     .limit(query.limit + 1)

@@ -9,9 +9,6 @@ import { type Condition, matchAny } from "../database/conditions"
 import type { Tables } from "../database/tables"
 import { hasRatingExpression } from "./selectOrders"
 
-/** For more people, sorting every match is slower than scanning the latest orders. */
-const MAX_PRESORTED_EMPLOYEES = 16
-
 const eb = expressionBuilder<Tables, "orders">()
 
 const priceColumns = {
@@ -29,22 +26,6 @@ export function matchOverdueOrders(now: Date): Condition {
   ])
 }
 
-export function matchOrdersOfEmployees(employeeIds: string[]): Condition {
-  if (employeeIds.length <= MAX_PRESORTED_EMPLOYEES) {
-    // With the matches sorted by date, PostgreSQL reads only a page of orders.
-    return sql`(orders.service_date, orders.id) IN (
-      SELECT DISTINCT service_date, order_id FROM order_people
-      WHERE employee_id = ANY(${employeeIds}) ORDER BY service_date DESC
-    )`
-  }
-  return eb.exists(
-    eb
-      .selectFrom("orderPeople")
-      .whereRef("orderPeople.orderId", "=", "orders.id")
-      .where(matchAny("orderPeople.employeeId", employeeIds))
-  )
-}
-
 function matchOrdersWithMeal(
   meal: Meal,
   unitPricesCents: number[] | undefined
@@ -55,9 +36,12 @@ function matchOrdersWithMeal(
   ])
 }
 
-/** The scope applies `companyId`, and `matchOrderSearch` applies `searchText`. */
+/** The scope applies `companyId`. The filters by person have their own modules. */
 export function matchOrderFilters(
-  filters: Omit<ListFilters<OrderQuery>, "companyId" | "searchText">,
+  filters: Omit<
+    ListFilters<OrderQuery>,
+    "companyId" | "employeeId" | "searchText"
+  >,
   now: Date
 ): Condition {
   const conditions = [
@@ -74,9 +58,6 @@ export function matchOrderFilters(
   }
   if (filters.endDate) {
     conditions.push(eb("orders.serviceDate", "<=", filters.endDate))
-  }
-  if (filters.employeeId) {
-    conditions.push(matchOrdersOfEmployees(filters.employeeId))
   }
   if (filters.meal || filters.unitPriceCents) {
     const mealConditions = (filters.meal ?? MEALS).map((meal) =>

@@ -3,6 +3,7 @@ import {
   type OrderSearch,
   parseOrderSearch,
 } from "@matula/domain/orders/parseOrderSearch"
+import type { OrderQuery } from "@matula/domain/orders/schemas"
 import { type RawBuilder, sql } from "kysely"
 
 import {
@@ -11,7 +12,7 @@ import {
   matchSearchText,
 } from "../database/conditions"
 import type { Database } from "../database/createDatabase"
-import { matchOrdersOfEmployees } from "./matchOrderFilters"
+import { matchOrdersOfEmployees } from "./matchOrdersOfEmployees"
 
 /** Planning a longer list of ids takes more time than it saves. */
 const MAX_LISTED_EMPLOYEES = 500
@@ -48,12 +49,12 @@ function selectEmployeeIds(
 export async function matchOrderSearch(
   db: Database,
   memberships: SessionMembership[],
-  searchText: string | undefined
+  query: OrderQuery
 ): Promise<Condition> {
-  if (!searchText) {
+  if (!query.searchText) {
     return sql`TRUE`
   }
-  const search = parseOrderSearch(searchText)
+  const search = parseOrderSearch(query.searchText)
   const companyIds = memberships.map((membership) => membership.companyId)
   const employeeQuery = selectEmployeeIds(companyIds, search)
   const { rows: employees } = await sql<{ id: string }>`
@@ -74,5 +75,5 @@ export async function matchOrderSearch(
       SELECT order_id FROM order_people WHERE employee_id IN (${employeeQuery})
     )`
   }
-  return matchOrdersOfEmployees(employeeIds)
+  return matchOrdersOfEmployees(db, employeeIds, query)
 }
