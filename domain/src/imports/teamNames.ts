@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from "../limits"
 import { toSearchKey } from "../text/search"
 import type { RejectedRow } from "./schemas"
 
@@ -25,11 +26,11 @@ export function createTeamLookup<Team extends { name: string }>(
     teamsByUnspacedKey.get(toUnspacedKey(teamName))
 }
 
-/** The teams that `errors` reject as unknown, each in its first spelling. */
+/** The unknown teams of `errors` that can be created, each in its first spelling. */
 export function listMissingTeams(errors: RejectedRow[]): MissingTeam[] {
   const teamsByKey = new Map<string, MissingTeam>()
   for (const { code, teamName } of errors) {
-    if (code === "unknown_team") {
+    if (code === "unknown_team" && teamName.length <= MAX_NAME_LENGTH) {
       const key = toUnspacedKey(teamName)
       const team = teamsByKey.get(key) ?? { name: teamName, rowCount: 0 }
       teamsByKey.set(key, { ...team, rowCount: team.rowCount + 1 })

@@ -6,6 +6,8 @@ import {
   idFilterSchema,
   pageQuerySchema,
 } from "../api/lists"
+import { formatNumber } from "../format/numbers"
+import { MAX_IMPORT_ROWS } from "../limits"
 
 export const teamSchema = z.object({
   id: z.string(),
@@ -29,6 +31,26 @@ export type TeamFields = z.infer<typeof teamFieldsSchema>
 
 export const newTeamSchema = teamFieldsSchema.extend({ companyId: idSchema })
 export type NewTeam = z.infer<typeof newTeamSchema>
+
+/** The teams that a spreadsheet lacks: at most one for each of its rows. */
+export const teamBatchSchema = newTeamSchema
+  .pick({ companyId: true, frontId: true })
+  .extend({
+    names: z
+      .array(nameSchema)
+      .min(1, "Marque pelo menos uma equipe.")
+      .max(
+        MAX_IMPORT_ROWS,
+        `Crie até ${formatNumber(MAX_IMPORT_ROWS)} equipes de cada vez.`
+      ),
+  })
+export type TeamBatch = z.infer<typeof teamBatchSchema>
+
+export const teamBatchResultSchema = z.object({
+  /** Excludes the names that the company already had. */
+  createdCount: z.number(),
+})
+export type TeamBatchResult = z.infer<typeof teamBatchResultSchema>
 
 export const teamUpdateSchema = teamFieldsSchema
   .extend({ active: z.boolean() })

@@ -2,6 +2,8 @@ import { createPageSchema } from "@matula/domain/api/lists"
 import { idParamsSchema } from "@matula/domain/api/parameters"
 import {
   newTeamSchema,
+  teamBatchResultSchema,
+  teamBatchSchema,
   teamQuerySchema,
   teamSchema,
   teamUpdateSchema,
@@ -9,6 +11,7 @@ import {
 
 import type { ApiServer, ServerContext } from "../context"
 import { createTeam } from "./createTeam"
+import { createTeams } from "./createTeams"
 import { listTeams } from "./listTeams"
 import { updateTeam } from "./updateTeam"
 
@@ -35,6 +38,18 @@ export function registerTeamRoutes(
     },
     async ({ scope, body }, reply) =>
       reply.status(201).send(await createTeam(db, scope, body, clock.now()))
+  )
+
+  api.post(
+    "/teams/batch",
+    {
+      config: { permission: "manageCompany" },
+      schema: {
+        body: teamBatchSchema,
+        response: { 200: teamBatchResultSchema },
+      },
+    },
+    ({ scope, body }) => createTeams(db, scope, body, clock.now())
   )
 
   api.patch(

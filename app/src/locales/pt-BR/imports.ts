@@ -75,7 +75,6 @@ export const imports = {
     create_zero: "Marque as equipes",
     create_one: "Criar 1 equipe",
     create_other: "Criar {{count, number}} equipes",
-    creating: "Criando {{currentNumber, number}} de {{teamCount, number}}…",
     created_one: "1 equipe criada",
     created_other: "{{count, number}} equipes criadas",
     chooseFront: "Escolha a frente.",

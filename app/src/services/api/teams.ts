@@ -2,6 +2,8 @@ import type { ListFilters } from "@matula/domain/api/lists"
 import type {
   NewTeam,
   Team,
+  TeamBatch,
+  TeamBatchResult,
   TeamQuery,
   TeamUpdate,
 } from "@matula/domain/teams/schemas"
@@ -20,6 +22,10 @@ const teamsApi = api.injectEndpoints({
       query: (data) => ({ method: "POST", url: "/teams", data }),
       invalidatesTags: ["Company"],
     }),
+    createTeams: build.mutation<TeamBatchResult, TeamBatch>({
+      query: (data) => ({ method: "POST", url: "/teams/batch", data }),
+      invalidatesTags: ["Company"],
+    }),
     updateTeam: build.mutation<Team, TeamUpdate & { id: string }>({
       query: ({ id, ...data }) => ({
         method: "PATCH",
@@ -34,5 +40,6 @@ const teamsApi = api.injectEndpoints({
 export const {
   useListTeamsQuery,
   useCreateTeamMutation,
+  useCreateTeamsMutation,
   useUpdateTeamMutation,
 } = teamsApi

@@ -105,6 +105,12 @@ it("lists each missing team once, whatever its spellings", () => {
   ])
 })
 
+it("does not list a missing team whose name is too long to create", () => {
+  const { errors } = planRows({ teamName: "A".repeat(121) })
+
+  expect(listMissingTeams(errors)).toEqual([])
+})
+
 it("lists only the first rows of a registration that repeats 5,000 times", () => {
   const plan = planRows(...Array(5000).fill({ registration: "1" }))
 

@@ -38,6 +38,7 @@ async function createSharedCompanies() {
 it.each([
   ["POST /teams", "frontId"],
   ["POST /teams", "supervisorUserId"],
+  ["POST /teams/batch", "frontId"],
   ["PATCH /teams/:id", "frontId"],
   ["PATCH /teams/:id", "supervisorUserId"],
   ["POST /employees", "teamId"],

@@ -67,6 +67,13 @@ export const organizationCases: RouteCase[] = [
     }),
   },
   {
+    route: "POST /teams/batch",
+    ...adminAction,
+    buildRequest: ({ companyId, frontId }) => ({
+      body: { companyId, frontId, names: [generateName(), generateName()] },
+    }),
+  },
+  {
     route: "PATCH /teams/:id",
     ...adminRecord,
     buildRequest: (records) => ({

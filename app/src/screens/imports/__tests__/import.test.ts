@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native"
 import type { PickedFile } from "platform/FilePicker"
 import { pressButton, pressControl } from "testing/actions"
 import { createFakeApi, listRequestBodies } from "testing/createFakeApi"
-import { buildId, buildPage, buildTeam, ids } from "testing/records"
+import { buildId, buildPage, ids } from "testing/records"
 import { renderApp } from "testing/renderApp"
 import { buildSheet, HEADER, writeRows, writeWorkbook } from "testing/workbooks"
 
@@ -149,32 +149,20 @@ it("shows the result when a retry follows a lost response", async () => {
 
 it("creates a missing team and repeats the dry run", async () => {
   const { api, pickFile } = await openImport()
-  api.onPost("/teams").reply(201, buildTeam())
+  api.onPost("/teams/batch").reply(200, { createdCount: 1 })
   await pickFile()
 
   await pressButton("Criar a equipe que falta")
   await pressControl("checkbox", /Plantio 9/)
   await pressButton("Criar 1 equipe")
 
-  expect(listRequestBodies(api, "/teams")).toEqual([
-    { companyId: ids.company, frontId: ids.front, name: "Plantio 9" },
+  expect(listRequestBodies(api, "/teams/batch")).toEqual([
+    { companyId: ids.company, frontId: ids.front, names: ["Plantio 9"] },
   ])
   expect(listRequestBodies(api, IMPORT_PATH)).toMatchObject([
     { dryRun: true },
     { dryRun: true },
   ])
-})
-
-it("shows the progress of creating the missing teams", async () => {
-  const { api, pickFile } = await openImport()
-  api.onPost("/teams").reply(() => new Promise(() => {}))
-  await pickFile()
-  await pressButton("Criar a equipe que falta")
-  await pressControl("checkbox", /Plantio 9/)
-
-  await pressButton("Criar 1 equipe")
-
-  expect(screen.getByText("Criando 1 de 1…")).toBeOnTheScreen()
 })
 
 it("asks which sheet to import when several list employees", async () => {

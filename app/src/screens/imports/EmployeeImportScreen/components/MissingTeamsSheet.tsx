@@ -11,8 +11,7 @@ import xor from "lodash/xor"
 import ListChecks from "lucide-react-native/icons/list-checks"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { useCreateTeamMutation } from "services/api/teams"
-import { hasErrorCode } from "services/http/errors"
+import { useCreateTeamsMutation } from "services/api/teams"
 
 type MissingTeamsSheetProps = {
   missingTeams: MissingTeam[]
@@ -29,44 +28,31 @@ export function MissingTeamsSheet({
   onClose,
 }: MissingTeamsSheetProps): ReactElement {
   const { t } = useTranslation()
-  const [createTeam, { isLoading, isUninitialized, error }] =
-    useCreateTeamMutation()
+  const [createTeams, { isLoading, error }] = useCreateTeamsMutation()
   const [names, setNames] = useState<string[]>([])
   const [frontId, setFrontId] = useState(
     fronts.length === 1 ? fronts[0]?.id : undefined
   )
   const [hasSubmitted, setHasSubmitted] = useState(false)
-  const [currentNumber, setCurrentNumber] = useState(0)
   const front = fronts.find(({ id }) => id === frontId)
 
-  /** Even a failed attempt may have created some of the teams. */
-  function closeSheet(): void {
-    onClose()
-    if (!isUninitialized) {
-      onCreated()
-    }
-  }
-
-  async function createTeams(): Promise<void> {
+  async function submitTeams(): Promise<void> {
     setHasSubmitted(true)
     if (!front) {
       return
     }
-    for (const [index, name] of names.entries()) {
-      setCurrentNumber(index + 1)
-      const result = await createTeam({
-        companyId: front.companyId,
-        frontId: front.id,
-        name,
-      })
-      // On a retry, the previous attempt may have created this team.
-      if (result.error && !hasErrorCode(result.error, "duplicate_team_name")) {
-        return
-      }
+    const { data } = await createTeams({
+      companyId: front.companyId,
+      frontId: front.id,
+      names,
+    })
+    if (data) {
+      showSuccessToast(
+        t("imports.missingTeams.created", { count: names.length })
+      )
+      onClose()
+      onCreated()
     }
-    showSuccessToast(t("imports.missingTeams.created", { count: names.length }))
-    onClose()
-    onCreated()
   }
 
   const footer = (
@@ -92,17 +78,10 @@ export function MissingTeamsSheet({
       />
       <RequestErrorNotice error={error} />
       <Button
-        label={
-          isLoading
-            ? t("imports.missingTeams.creating", {
-                currentNumber,
-                teamCount: names.length,
-              })
-            : t("imports.missingTeams.create", { count: names.length })
-        }
+        label={t("imports.missingTeams.create", { count: names.length })}
         isDisabled={names.length === 0}
         isLoading={isLoading}
-        onPress={createTeams}
+        onPress={submitTeams}
       />
     </>
   )
@@ -119,7 +98,7 @@ export function MissingTeamsSheet({
       onPressOption={(name) => !isLoading && setNames(xor(names, [name]))}
       footer={footer}
       isBusy={isLoading}
-      onClose={closeSheet}
+      onClose={onClose}
     />
   )
 }
