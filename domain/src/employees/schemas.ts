@@ -3,6 +3,7 @@ import * as z from "zod"
 import {
   idSchema,
   nameSchema,
+  newRecordSchema,
   registrationSchema,
   textOrIntegerSchema,
 } from "../api/fields"
@@ -58,9 +59,9 @@ const employeeRequestSchema = employeeFieldsSchema.extend({
   registration: textOrIntegerSchema.pipe(registrationSchema),
 })
 
-export const newEmployeeSchema = employeeRequestSchema.extend({
-  companyId: idSchema,
-})
+export const newEmployeeSchema = newRecordSchema.extend(
+  employeeRequestSchema.shape
+)
 export type NewEmployee = z.infer<typeof newEmployeeSchema>
 
 export const employeeUpdateSchema = employeeRequestSchema

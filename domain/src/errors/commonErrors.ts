@@ -29,6 +29,10 @@ export const commonErrors = {
     404,
     () => "Este registro não existe ou está fora do seu acesso."
   ),
+  duplicate_id: defineError<{ id: string }>(
+    409,
+    () => "Este cadastro já foi salvo."
+  ),
   rate_limited: defineError(
     429,
     () => "Muitas tentativas. Aguarde um minuto e tente novamente."

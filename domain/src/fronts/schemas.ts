@@ -1,6 +1,6 @@
 import * as z from "zod"
 
-import { idSchema, nameSchema } from "../api/fields"
+import { idSchema, nameSchema, newRecordSchema } from "../api/fields"
 import {
   booleanFilterSchema,
   idFilterSchema,
@@ -27,7 +27,7 @@ export const frontFieldsSchema = z.object({
 })
 export type FrontFields = z.infer<typeof frontFieldsSchema>
 
-export const newFrontSchema = frontFieldsSchema.extend({ companyId: idSchema })
+export const newFrontSchema = newRecordSchema.extend(frontFieldsSchema.shape)
 export type NewFront = z.infer<typeof newFrontSchema>
 
 export const frontUpdateSchema = frontFieldsSchema

@@ -7,7 +7,8 @@ export const membershipErrors = {
   ),
   email_not_editable: defineError<{ membershipId: string }>(
     422,
-    () => "O e-mail não pode ser alterado. Remova este acesso e conceda outro."
+    () =>
+      "O e-mail não pode ser alterado. Remova o acesso já concedido e conceda outro."
   ),
   last_administrator: defineError<{ membershipId: string }>(
     422,

@@ -1,7 +1,12 @@
 import * as z from "zod"
 
 import { ROLES } from "../access/roles"
-import { emailSchema, idSchema, nameSchema } from "../api/fields"
+import {
+  emailSchema,
+  idSchema,
+  nameSchema,
+  newRecordSchema,
+} from "../api/fields"
 import {
   createFilterSchema,
   idFilterSchema,
@@ -56,8 +61,8 @@ export const accessSchema = z.discriminatedUnion(
 )
 export type Access = z.infer<typeof accessSchema>
 
-export const newMembershipSchema = z
-  .object({ companyId: idSchema, name: nameSchema, email: emailSchema })
+export const newMembershipSchema = newRecordSchema
+  .extend({ name: nameSchema, email: emailSchema })
   .and(accessSchema)
 export type NewMembership = z.infer<typeof newMembershipSchema>
 

@@ -1,6 +1,6 @@
 import * as z from "zod"
 
-import { idSchema, nameSchema } from "../api/fields"
+import { nameSchema, newRecordSchema } from "../api/fields"
 import {
   booleanFilterSchema,
   idFilterSchema,
@@ -41,9 +41,9 @@ export const supplierFieldsSchema = z.object({
 })
 export type SupplierFields = z.infer<typeof supplierFieldsSchema>
 
-export const newSupplierSchema = supplierFieldsSchema.extend({
-  companyId: idSchema,
-})
+export const newSupplierSchema = newRecordSchema.extend(
+  supplierFieldsSchema.shape
+)
 export type NewSupplier = z.infer<typeof newSupplierSchema>
 
 export const supplierUpdateSchema = supplierFieldsSchema

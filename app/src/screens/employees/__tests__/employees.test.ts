@@ -154,6 +154,7 @@ describe("the form", () => {
 
     expect(listRequestBodies(api, "/employees")).toEqual([
       {
+        id: expect.any(String),
         companyId: ids.company,
         teamId: harvestTeam.id,
         fullName: "Ângela Matos",

@@ -106,6 +106,7 @@ it("grants a restaurant user access to a supplier and a front", async () => {
 
   expect(listRequestBodies(api, "/memberships")).toEqual([
     {
+      id: expect.any(String),
       companyId: ids.company,
       name: "Lúcia Andrade",
       email: "lucia@cantina.example",

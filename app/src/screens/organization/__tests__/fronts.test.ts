@@ -33,7 +33,12 @@ it("creates a front and shows it in the list", async () => {
   await pressButton("Criar frente")
 
   expect(listRequestBodies(api, "/fronts")).toEqual([
-    { companyId: ids.company, name: "Sede", kind: "internal" },
+    {
+      id: expect.any(String),
+      companyId: ids.company,
+      name: "Sede",
+      kind: "internal",
+    },
   ])
   expect(await screen.findByRole("heading", { name: "Sede" })).toBeOnTheScreen()
 })

@@ -99,6 +99,42 @@ it("marks a restaurant of all fronts that the front's own restaurant overrides",
   )
 })
 
+describe("a retry after a new restaurant's response is lost", () => {
+  async function renderUnconfirmedSupplier() {
+    const { api } = await renderOrganizationTab({ suppliers: [] })
+    api.onPost("/suppliers").networkError()
+    await pressButton(/^Escolha um restaurante/)
+    await typeText("Nome do restaurante", "Bom Prato")
+    await pressButton("Cadastrar restaurante")
+    const [{ id }] = listRequestBodies(api, "/suppliers")
+    api
+      .onPost("/suppliers")
+      .reply(409, { code: "duplicate_id", message: "", details: { id } })
+    api.onPatch(`/suppliers/${id}`).reply(200, farmSupplier)
+    return { api, id }
+  }
+
+  it("sends the id of the first attempt", async () => {
+    const { api, id } = await renderUnconfirmedSupplier()
+
+    await pressButton("Cadastrar restaurante")
+
+    expect(listRequestBodies(api, "/suppliers")).toMatchObject([{ id }, { id }])
+  })
+
+  it("saves later edits to the restaurant that was created", async () => {
+    const { api, id } = await renderUnconfirmedSupplier()
+    await typeText("Nome do restaurante", "Bom Prato Centro")
+
+    await pressButton("Cadastrar restaurante")
+
+    expect(listRequestBodies(api, `/suppliers/${id}`)).toMatchObject([
+      { name: "Bom Prato Centro" },
+    ])
+    expect(screen.getByText("Restaurante cadastrado")).toBeOnTheScreen()
+  })
+})
+
 describe("the restaurant form", () => {
   it("sends the typed phone in standard form and only the typed prices", async () => {
     const { api } = await renderOrganizationTab({ suppliers: [] })
@@ -112,6 +148,7 @@ describe("the restaurant form", () => {
 
     expect(listRequestBodies(api, "/suppliers")).toEqual([
       {
+        id: expect.any(String),
         companyId: ids.company,
         name: "Bom Prato",
         frontIds: [ids.front],

@@ -36,6 +36,7 @@ describe("teams", () => {
 
     expect(listRequestBodies(api, "/teams")).toEqual([
       {
+        id: expect.any(String),
         companyId: ids.company,
         frontId: ids.front,
         name: "Viveiro",

@@ -15,6 +15,7 @@ import { FormTextField } from "components/forms/FormTextField"
 import { ListRow } from "components/lists/ListRow"
 import { DeactivateButton } from "components/organization/DeactivateButton"
 import { InactiveNotice } from "components/organization/InactiveNotice"
+import { useSaveRecord } from "hooks/useSaveRecord"
 import { useSelectedCompany } from "hooks/useSelectedCompany"
 import Utensils from "lucide-react-native/icons/utensils"
 import type { ReactElement } from "react"
@@ -64,18 +65,17 @@ export function EmployeeForm({
   const isMoving = employee !== undefined && teamId !== employee.teamId
 
   async function saveChanges(
-    { id }: Employee,
-    changes: EmployeeUpdate
-  ): Promise<void> {
-    const savedEmployee = await updateEmployee({ id, ...changes }).unwrap()
+    changes: EmployeeUpdate & { id: string }
+  ): Promise<Employee> {
+    const savedEmployee = await updateEmployee(changes).unwrap()
     dispatch(updateCachedEmployee(savedEmployee))
+    return savedEmployee
   }
 
-  function saveEmployee(fields: EmployeeFields): Promise<unknown> {
-    return employee
-      ? saveChanges(employee, fields)
-      : createEmployee({ companyId, ...fields }).unwrap()
-  }
+  const saveEmployee = useSaveRecord<EmployeeFields, Employee>(employee?.id, {
+    createRecord: (fields) => createEmployee({ companyId, ...fields }).unwrap(),
+    updateRecord: saveChanges,
+  })
 
   return (
     <Form
@@ -93,7 +93,9 @@ export function EmployeeForm({
       {employee?.active === false && (
         <InactiveNotice
           kind="employee"
-          onReactivate={() => saveChanges(employee, { teamId, active: true })}
+          onReactivate={() =>
+            saveChanges({ id: employee.id, teamId, active: true })
+          }
         />
       )}
       <FormTextField
@@ -134,7 +136,7 @@ export function EmployeeForm({
         <DeactivateButton
           kind="employee"
           name={employee.fullName}
-          onDeactivate={() => saveChanges(employee, { active: false })}
+          onDeactivate={() => saveChanges({ id: employee.id, active: false })}
         />
       )}
     </Form>

@@ -16,6 +16,7 @@ import { FormSelectField } from "components/forms/FormSelectField"
 import { FormTextField } from "components/forms/FormTextField"
 import { FrontsField } from "components/forms/FrontsField"
 import { useCurrentUser } from "hooks/useCurrentUser"
+import { useSaveRecord } from "hooks/useSaveRecord"
 import type { ReactElement, ReactNode } from "react"
 import { useForm, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
@@ -76,21 +77,22 @@ export function MembershipForm({
     role !== "admin" &&
     hasOtherAdministrator(organization.memberships, currentUserId)
 
-  async function grantAccess(fields: NewMembership): Promise<Membership> {
-    const newMembership = await createMembership(fields).unwrap()
+  const saveMembership = useSaveRecord<NewMembership, Membership>(
+    membership?.id,
+    {
+      createRecord: (fields) => createMembership(fields).unwrap(),
+      updateRecord: (fields) => updateMembership(fields).unwrap(),
+    }
+  )
+
+  async function submitValues(values: NewMembership): Promise<void> {
+    const { userId } = await saveMembership(values)
     if (canSuperviseTeam) {
       // Not awaited: the grant stands, and the form closes, even if this fails.
-      updateTeam({ id: team.id, supervisorUserId: newMembership.userId })
+      updateTeam({ id: team.id, supervisorUserId: userId })
         .unwrap()
         .catch(() => showErrorToast(t("memberships.form.assignmentFailed")))
     }
-    return newMembership
-  }
-
-  function saveMembership(fields: NewMembership): Promise<Membership> {
-    return membership
-      ? updateMembership({ id: membership.id, ...fields }).unwrap()
-      : grantAccess(fields)
   }
 
   return (
@@ -104,7 +106,7 @@ export function MembershipForm({
         duplicate_membership: "email",
         last_administrator: "role",
       }}
-      onSubmit={saveMembership}
+      onSubmit={submitValues}
     >
       <FormTextField
         name="name"

@@ -10,6 +10,7 @@ import { Form } from "components/forms/Form"
 import { FormTextField } from "components/forms/FormTextField"
 import { DeactivateButton } from "components/organization/DeactivateButton"
 import { InactiveNotice } from "components/organization/InactiveNotice"
+import { useSaveRecord } from "hooks/useSaveRecord"
 import type { ReactElement } from "react"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
@@ -52,11 +53,10 @@ export function FrontForm({
     resetOptions: { keepDirtyValues: true },
   })
 
-  function saveFront(fields: FrontFields): Promise<Front> {
-    return front
-      ? updateFront({ id: front.id, ...fields }).unwrap()
-      : createFront({ companyId, ...fields }).unwrap()
-  }
+  const saveFront = useSaveRecord<FrontFields, Front>(front?.id, {
+    createRecord: (fields) => createFront({ companyId, ...fields }).unwrap(),
+    updateRecord: (fields) => updateFront(fields).unwrap(),
+  })
 
   return (
     <Form

@@ -5,6 +5,7 @@ import { FormTextField } from "components/forms/FormTextField"
 import { FrontsField } from "components/forms/FrontsField"
 import { DeactivateButton } from "components/organization/DeactivateButton"
 import { InactiveNotice } from "components/organization/InactiveNotice"
+import { useSaveRecord } from "hooks/useSaveRecord"
 import type { ReactElement } from "react"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
@@ -42,11 +43,10 @@ export function SupplierForm({
     resetOptions: { keepDirtyValues: true },
   })
 
-  function saveSupplier(fields: SupplierFields): Promise<Supplier> {
-    return supplier
-      ? updateSupplier({ id: supplier.id, companyId, ...fields }).unwrap()
-      : createSupplier({ companyId, ...fields }).unwrap()
-  }
+  const saveSupplier = useSaveRecord<SupplierFields, Supplier>(supplier?.id, {
+    createRecord: (fields) => createSupplier({ companyId, ...fields }).unwrap(),
+    updateRecord: (fields) => updateSupplier({ companyId, ...fields }).unwrap(),
+  })
 
   function setActive({ id }: Supplier, active: boolean): Promise<Supplier> {
     return updateSupplier({ id, companyId, active }).unwrap()

@@ -10,6 +10,7 @@ import { FormSelectField } from "components/forms/FormSelectField"
 import { FormTextField } from "components/forms/FormTextField"
 import { DeactivateButton } from "components/organization/DeactivateButton"
 import { InactiveNotice } from "components/organization/InactiveNotice"
+import { useSaveRecord } from "hooks/useSaveRecord"
 import type { ReactElement } from "react"
 import { useForm, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
@@ -74,15 +75,17 @@ export function TeamForm({
   const supervisors = listSupervisors(memberships, frontId)
   const isMoving = team !== undefined && frontId !== team.frontId
 
-  function saveTeam(values: TeamFields): Promise<Team> {
+  const saveTeam = useSaveRecord<TeamFields, Team>(team?.id, {
+    createRecord: (fields) => createTeam({ companyId, ...fields }).unwrap(),
+    updateRecord: (fields) => updateTeam(fields).unwrap(),
+  })
+
+  function submitValues(values: TeamFields): Promise<Team> {
     // The choice of supervisor may predate the choice of front.
     const supervisor = supervisors.find(
       ({ userId }) => userId === values.supervisorUserId
     )
-    const fields = { ...values, supervisorUserId: supervisor?.userId ?? null }
-    return team
-      ? updateTeam({ id: team.id, ...fields }).unwrap()
-      : createTeam({ companyId, ...fields }).unwrap()
+    return saveTeam({ ...values, supervisorUserId: supervisor?.userId ?? null })
   }
 
   return (
@@ -97,7 +100,7 @@ export function TeamForm({
         inactive_front: "frontId",
         invalid_supervisor: "supervisorUserId",
       }}
-      onSubmit={saveTeam}
+      onSubmit={submitValues}
     >
       {team?.active === false && (
         <InactiveNotice
