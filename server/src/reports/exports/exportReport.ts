@@ -1,6 +1,7 @@
 import type { SessionMembership } from "@matula/domain/auth/schemas"
 import { formatPeriod } from "@matula/domain/format/dates"
 import type { ExportQuery } from "@matula/domain/reports/schemas"
+import { getToday } from "@matula/domain/time/localTime"
 import fastq from "fastq"
 
 import type { AccessScope } from "../../access/scope"
@@ -54,7 +55,12 @@ export async function exportReport(
 ): Promise<Attachment> {
   // The statement would otherwise also cover the caller's restaurant memberships.
   const memberships = listReportMemberships(scope, query)
-  const content = await loadExportContent(db, { ...scope, memberships }, query)
+  const content = await loadExportContent(
+    db,
+    { ...scope, memberships },
+    query,
+    getToday(now)
+  )
   const fileName = `${content.title}_${query.startDate}_a_${query.endDate}.${query.format}`
 
   if (query.format === "csv") {

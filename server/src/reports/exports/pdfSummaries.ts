@@ -1,7 +1,7 @@
 import { formatCount } from "@matula/domain/format/counts"
 import { formatCurrency } from "@matula/domain/format/numbers"
 import { chartUnitLabels, getChartUnit } from "@matula/domain/reports/chartBars"
-import { describeCostChange } from "@matula/domain/reports/describeCostChange"
+import { describeCostChange } from "@matula/domain/reports/costChange"
 import { listReportFigures } from "@matula/domain/reports/listReportFigures"
 import type { PeriodTotals, Report } from "@matula/domain/reports/schemas"
 import { getPickupLabel } from "@matula/domain/reports/statement"
@@ -28,7 +28,10 @@ export function createCostFigures(totals: PeriodTotals): PdfSection {
 }
 
 /** What precedes the table by day: figures, the chart and the short tables. */
-export async function createOverview(report: Report): Promise<PdfSection[]> {
+export async function createOverview(
+  report: Report,
+  today: string
+): Promise<PdfSection[]> {
   const unitLabel = chartUnitLabels[getChartUnit(report.byDay.length)]
   const companySections =
     report.byCompany.length > 1
@@ -39,9 +42,9 @@ export async function createOverview(report: Report): Promise<PdfSection[]> {
       : []
   return [
     createCostFigures(report),
-    createFigures(listReportFigures(report), textStyles.heading),
+    createFigures(listReportFigures(report, today), textStyles.heading),
     createCaption(
-      `${describeCostChange(report)} (${formatCurrency(report.previousTotalCents)}). Cancelados: ${formatCount(report.cancelledOrderCount, "order")}.`
+      `${describeCostChange(report, today)}. Período anterior: ${formatCurrency(report.previousTotalCents)}. Cancelados: ${formatCount(report.cancelledOrderCount, "order")}.`
     ),
     createHeading(`Custo por ${unitLabel} (R$)`),
     createPdfChart(report.byDay),

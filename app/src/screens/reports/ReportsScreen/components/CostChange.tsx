@@ -1,7 +1,11 @@
-import { describeCostChange } from "@matula/domain/reports/describeCostChange"
+import {
+  calculateCostChange,
+  describeCostChange,
+} from "@matula/domain/reports/costChange"
 import type { Report } from "@matula/domain/reports/schemas"
 import { Caption } from "components/display/Caption"
 import { Icon } from "components/display/Icon"
+import { useClock } from "hooks/useClock"
 import TrendingDown from "lucide-react-native/icons/trending-down"
 import TrendingUp from "lucide-react-native/icons/trending-up"
 import type { ReactElement } from "react"
@@ -10,18 +14,20 @@ import { layout } from "styles/layout"
 
 /** The colour is neutral: a higher cost may only mean more people at work. */
 export function CostChange({ report }: { report: Report }): ReactElement {
-  const { totalCents, previousTotalCents } = report
-  const hasTrend = previousTotalCents > 0 && totalCents !== previousTotalCents
+  const { today } = useClock()
+  const change = calculateCostChange(report, today) ?? 0
   return (
     <View style={layout.row}>
-      {hasTrend && (
+      {change !== 0 && (
         <Icon
-          icon={totalCents > previousTotalCents ? TrendingUp : TrendingDown}
+          icon={change > 0 ? TrendingUp : TrendingDown}
           color="textSecondary"
           size={16}
         />
       )}
-      <Caption style={layout.shrink}>{describeCostChange(report)}</Caption>
+      <Caption style={layout.shrink}>
+        {describeCostChange(report, today)}
+      </Caption>
     </View>
   )
 }

@@ -5,6 +5,7 @@ import type { Report } from "@matula/domain/reports/schemas"
 import { SectionTitle } from "components/display/SectionTitle"
 import { type Tile, TileGrid } from "components/reports/TileGrid"
 import { useOpenReportOrders } from "components/reports/useOpenReportOrders"
+import { useClock } from "hooks/useClock"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -12,10 +13,11 @@ import { layout } from "styles/layout"
 
 export function ReportFigures({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation()
+  const { today } = useClock()
   const openOrders = useOpenReportOrders()
   const tiles: Tile[] = [
     { label: t("orders.title"), value: formatNumber(report.orderCount) },
-    ...listReportFigures(report),
+    ...listReportFigures(report, today),
     {
       label: t("reports.previousPeriod"),
       value: formatCurrency(report.previousTotalCents),
