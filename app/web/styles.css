@@ -43,6 +43,11 @@ textarea {
   outline: none;
 }
 
+/* A note grows with its text, as on Android. */
+textarea {
+  field-sizing: content;
+}
+
 /* FlashList mounts every row of a screen that has `display: none`. */
 [aria-hidden="true"][style*="display: none"] {
   display: flex !important;

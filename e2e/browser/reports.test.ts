@@ -84,7 +84,7 @@ test("the exported CSV's totals per meal and per day match the orders", async ({
   await openTab(page, "Relatórios")
 
   await tapButton(page, /^Período:/)
-  await tapButton(page, "Mês passado")
+  await page.getByRole("radio", { name: "Mês passado" }).tap()
   const { fileName, bytes } = await downloadExport(page, "CSV")
 
   const records = parse(bytes, { bom: true, columns: true, delimiter: ";" })

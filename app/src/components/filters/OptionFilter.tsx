@@ -1,4 +1,5 @@
 import { Chip } from "components/controls/Chip"
+import type { QueryState } from "components/feedback/QueryContent"
 import { MultiOptionSheet } from "components/sheets/MultiOptionSheet"
 import type { Option } from "components/sheets/OptionListSheet"
 import { useDisclosure } from "hooks/useDisclosure"
@@ -14,6 +15,7 @@ export type FilterProps<Value> = {
 type OptionFilterProps<Value> = FilterProps<Value> & {
   title: string
   options: readonly Option<Value>[]
+  optionsQuery?: QueryState<unknown>
 }
 
 /** A filter chip that opens a sheet of checkboxes. */

@@ -25,40 +25,59 @@ function useCompanyDescription(): (companyId: string) => string | undefined {
 export function FrontFilter(props: FilterProps<string>): ReactElement {
   const { t } = useTranslation()
   const describeCompany = useCompanyDescription()
-  const { data: fronts = [] } = useListFrontsQuery({
+  const query = useListFrontsQuery({
     companyId: useSelectedCompany().companyIds,
   })
-  const options = fronts.map((front) => ({
+  const options = (query.currentData ?? []).map((front) => ({
     value: front.id,
     label: front.name,
     description: describeCompany(front.companyId),
   }))
-  return <OptionFilter title={t("common.front")} options={options} {...props} />
+  return (
+    <OptionFilter
+      title={t("common.front")}
+      options={options}
+      optionsQuery={query}
+      {...props}
+    />
+  )
 }
 
 export function TeamFilter(props: FilterProps<string>): ReactElement {
   const { t } = useTranslation()
   const describeCompany = useCompanyDescription()
-  const { currentData: teams = [] } = useCompanyTeams()
-  const options = teams.map((team) => ({
+  const query = useCompanyTeams()
+  const options = (query.currentData ?? []).map((team) => ({
     value: team.id,
     label: team.name,
     description: joinDetails(team.frontName, describeCompany(team.companyId)),
   }))
-  return <OptionFilter title={t("common.team")} options={options} {...props} />
+  return (
+    <OptionFilter
+      title={t("common.team")}
+      options={options}
+      optionsQuery={query}
+      {...props}
+    />
+  )
 }
 
 export function SupplierFilter(props: FilterProps<string>): ReactElement {
   const { t } = useTranslation()
-  const { data: suppliers = [] } = useListSuppliersQuery({
+  const query = useListSuppliersQuery({
     companyId: useSelectedCompany().companyIds,
   })
   // A supplier of several companies is listed once for each.
-  const options = uniqBy(suppliers, "id").map(({ id, name }) => ({
+  const options = uniqBy(query.currentData, "id").map(({ id, name }) => ({
     value: id,
     label: name,
   }))
   return (
-    <OptionFilter title={t("common.supplier")} options={options} {...props} />
+    <OptionFilter
+      title={t("common.supplier")}
+      options={options}
+      optionsQuery={query}
+      {...props}
+    />
   )
 }

@@ -1,4 +1,5 @@
 import { orderStatusLabels } from "@matula/domain/format/labels"
+import { formatNumber } from "@matula/domain/format/numbers"
 import type { OrderStatus } from "@matula/domain/orders/enums"
 import { Tag } from "components/display/Tag"
 import type { LucideIcon } from "lucide-react-native"
@@ -30,7 +31,10 @@ export function OrderStatusChip({
 }: OrderStatusChipProps): ReactElement {
   return (
     <Tag
-      label={joinDetails(orderStatusLabels[status], orderCount?.toString())}
+      label={joinDetails(
+        orderStatusLabels[status],
+        orderCount !== undefined && formatNumber(orderCount)
+      )}
       {...appearanceByStatus[status]}
     />
   )

@@ -3,7 +3,7 @@ import type { Period } from "@matula/domain/time/calendar"
 import { Touchable } from "components/controls/Touchable"
 import { Text } from "components/display/Text"
 import { createContext, type ReactElement, useContext } from "react"
-import { StyleSheet } from "react-native"
+import { StyleSheet, View } from "react-native"
 import type { DateData } from "react-native-calendars"
 import { colors, radii, sizes } from "styles/tokens"
 
@@ -41,8 +41,9 @@ export function CalendarDay({
   const isDisabled = dateString < minDate || dateString > maxDate
   const isInPeriod =
     dateString >= period.startDate && dateString <= period.endDate
-  const isBoundary =
-    dateString === period.startDate || dateString === period.endDate
+  const isStart = dateString === period.startDate
+  const isEnd = dateString === period.endDate
+  const isBoundary = isStart || isEnd
 
   return (
     <Touchable
@@ -54,11 +55,14 @@ export function CalendarDay({
       style={[
         styles.day,
         isInPeriod && styles.inPeriod,
-        dateString === today && styles.today,
-        isBoundary && styles.boundary,
+        isStart && styles.periodStart,
+        isEnd && styles.periodEnd,
         isDisabled && styles.disabled,
       ]}
     >
+      {(isBoundary || dateString === today) && (
+        <View style={[styles.outline, isBoundary && styles.boundary]} />
+      )}
       <Text
         variant={isBoundary ? "bodyStrong" : "body"}
         color={isBoundary ? "onPrimary" : "text"}
@@ -77,11 +81,21 @@ const styles = StyleSheet.create({
     justifyContent: "center",
   },
   inPeriod: { backgroundColor: colors.primaryTint },
-  today: {
+  periodStart: {
+    borderTopLeftRadius: radii.control,
+    borderBottomLeftRadius: radii.control,
+  },
+  periodEnd: {
+    borderTopRightRadius: radii.control,
+    borderBottomRightRadius: radii.control,
+  },
+  outline: {
+    position: "absolute",
+    inset: 0,
     borderWidth: 1,
     borderColor: colors.primary,
     borderRadius: radii.control,
   },
-  boundary: { backgroundColor: colors.primary, borderRadius: radii.control },
+  boundary: { backgroundColor: colors.primary },
   disabled: { opacity: 0.3 },
 })

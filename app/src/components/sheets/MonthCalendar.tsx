@@ -11,6 +11,7 @@ import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 import { Calendar } from "react-native-calendars"
 import { layout } from "styles/layout"
+import { spacing } from "styles/tokens"
 
 import {
   CalendarDay,
@@ -81,7 +82,7 @@ export function MonthCalendar(selection: CalendarSelection): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  weekdays: { flexDirection: "row" },
+  weekdays: { flexDirection: "row", paddingBottom: spacing.xs },
   // Six weeks high, so that the sheet keeps its size from month to month.
   calendar: { height: 6 * DAY_HEIGHT, paddingLeft: 0, paddingRight: 0 },
 })

@@ -1,15 +1,14 @@
-import { Button } from "components/controls/Button"
+import type { QueryState } from "components/feedback/QueryContent"
 import xor from "lodash/xor"
 import { type ReactElement, useState } from "react"
-import { useTranslation } from "react-i18next"
-import { View } from "react-native"
-import { layout } from "styles/layout"
 
+import { FilterButtons } from "./FilterButtons"
 import { type Option, OptionListSheet } from "./OptionListSheet"
 
 type MultiOptionSheetProps<Value> = {
   title: string
   options: readonly Option<Value>[]
+  optionsQuery?: QueryState<unknown>
   values: Value[]
   onChange: (values: Value[]) => void
   onClose: () => void
@@ -21,7 +20,6 @@ export function MultiOptionSheet<Value extends string>({
   onChange,
   ...sheetProps
 }: MultiOptionSheetProps<Value>): ReactElement {
-  const { t } = useTranslation()
   const [checkedValues, setCheckedValues] = useState(values)
 
   function applyValues(newValues: Value[]): void {
@@ -30,19 +28,10 @@ export function MultiOptionSheet<Value extends string>({
   }
 
   const footer = (
-    <View style={layout.row}>
-      <Button
-        variant="secondary"
-        label={t("common.clear")}
-        onPress={() => applyValues([])}
-      />
-      <View style={layout.fill}>
-        <Button
-          label={t("common.apply")}
-          onPress={() => applyValues(checkedValues)}
-        />
-      </View>
-    </View>
+    <FilterButtons
+      onApply={() => applyValues(checkedValues)}
+      onClear={() => applyValues([])}
+    />
   )
   return (
     <OptionListSheet

@@ -4,6 +4,8 @@ import {
   toSearchKey,
 } from "@matula/domain/text/search"
 import { Text } from "components/display/Text"
+import type { QueryState } from "components/feedback/QueryContent"
+import { SectionContent } from "components/feedback/SectionContent"
 import { SearchField } from "components/forms/SearchField"
 import { List } from "components/lists/List"
 import { SelectionRow } from "components/lists/SelectionRow"
@@ -26,6 +28,8 @@ type OptionListSheetProps<Value> = {
   title: string
   role: "radio" | "checkbox"
   options: readonly Option<Value>[]
+  /** The source of `options`, whose skeleton or error shows until they arrive. */
+  optionsQuery?: QueryState<unknown>
   checkedValues: Value[]
   onPressOption: (value: Value) => void
   onClose: () => void
@@ -39,6 +43,7 @@ const MAX_OPTIONS_WITHOUT_SEARCH = 9
 export function OptionListSheet<Value extends string | null>({
   role,
   options,
+  optionsQuery,
   checkedValues,
   onPressOption,
   ...sheetProps
@@ -64,6 +69,13 @@ export function OptionListSheet<Value extends string | null>({
     )
   }
 
+  if (optionsQuery && options.length === 0) {
+    return (
+      <Sheet {...sheetProps}>
+        <SectionContent query={optionsQuery}>{() => emptyText}</SectionContent>
+      </Sheet>
+    )
+  }
   if (options.length <= MAX_OPTIONS_WITHOUT_SEARCH) {
     return (
       <Sheet {...sheetProps}>

@@ -6,23 +6,21 @@ import {
   type PeriodSelection,
   resolvePeriod,
 } from "@matula/domain/time/calendar"
-import { Button } from "components/controls/Button"
-import { Chip } from "components/controls/Chip"
+import { SegmentedControl } from "components/controls/SegmentedControl"
 import { Notice } from "components/feedback/Notice"
 import { useClock } from "hooks/useClock"
 import isEqual from "lodash/isEqual"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
-import { layout } from "styles/layout"
 
+import { FilterButtons } from "./FilterButtons"
 import { MonthCalendar } from "./MonthCalendar"
 import { Sheet } from "./Sheet"
 
 type PeriodSheetProps = {
   selection: PeriodSelection | null
   onChange: (selection: PeriodSelection) => void
-  /** Offers "Qualquer data", for a list that needs no period. */
+  /** Offers "Limpar", for a list that needs no period. */
   onClear?: () => void
   onClose: () => void
 }
@@ -41,6 +39,12 @@ export function PeriodSheet({
   )
   const [isAwaitingEndDate, setIsAwaitingEndDate] = useState(false)
   const isTooLong = countPeriodDays(period) > MAX_REPORT_DAYS
+  // While its dates are unchanged, a preset keeps following the current date.
+  const selectedPreset =
+    typeof selection === "string" &&
+    isEqual(period, resolvePeriod(selection, today))
+      ? selection
+      : null
 
   function selectDate(date: string): void {
     const firstDate = isAwaitingEndDate ? period.startDate : date
@@ -70,10 +74,10 @@ export function PeriodSheet({
           message={t("common.period.tooLong", { count: MAX_REPORT_DAYS })}
         />
       )}
-      <Button
-        label={t("common.apply")}
-        isDisabled={isTooLong}
-        onPress={() => applySelection(period)}
+      <FilterButtons
+        isApplyDisabled={isTooLong}
+        onApply={() => applySelection(selectedPreset ?? period)}
+        onClear={onClear && clearSelection}
       />
     </>
   )
@@ -88,26 +92,15 @@ export function PeriodSheet({
       footer={footer}
       onClose={onClose}
     >
-      <View style={layout.wrappingRow}>
-        {PERIOD_PRESETS.map((preset) => (
-          <Chip
-            key={preset}
-            label={t(`common.period.presets.${preset}`)}
-            isSelected={
-              preset === selection &&
-              isEqual(period, resolvePeriod(preset, today))
-            }
-            onPress={() => applySelection(preset)}
-          />
-        ))}
-        {onClear && (
-          <Chip
-            label={t("common.period.anyDate")}
-            isSelected={!selection}
-            onPress={clearSelection}
-          />
-        )}
-      </View>
+      <SegmentedControl
+        accessibilityLabel={t("common.period.presetsLabel")}
+        options={PERIOD_PRESETS.map((value) => ({
+          value,
+          label: t(`common.period.presets.${value}`),
+        }))}
+        value={selectedPreset}
+        onChange={applySelection}
+      />
       <MonthCalendar period={period} today={today} onPressDate={selectDate} />
     </Sheet>
   )

@@ -50,12 +50,12 @@ export const common = {
   },
   period: {
     title: "Período",
-    anyDate: "Qualquer data",
+    presetsLabel: "Períodos frequentes",
     chooseEndDate: "{{startDate}} · toque no último dia",
     tooLong: "O período pode ter até {{count}} dias.",
     presets: {
       today: "Hoje",
-      last7Days: "Últimos 7 dias",
+      last7Days: "7 dias",
       thisMonth: "Este mês",
       lastMonth: "Mês passado",
     },

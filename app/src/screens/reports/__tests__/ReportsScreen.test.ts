@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native"
-import { colors } from "styles/tokens"
 import { pressButton, pressControl } from "testing/actions"
-import { ids, people } from "testing/records"
+import { buildPage, buildTeam, ids, people } from "testing/records"
 import { renderApp } from "testing/renderApp"
 
 import {
@@ -79,11 +78,32 @@ describe("filters", () => {
   it("unselects the period preset when a date is pressed", async () => {
     await openReports()
     await pressButton(/^Período:/)
-    const preset = screen.getByText("Este mês")
 
     await pressControl("checkbox", /04\/01\/2027/)
 
-    expect(preset).toHaveStyle({ color: colors.text })
+    expect(screen.getByRole("radio", { name: "Este mês" })).not.toBeChecked()
+  })
+
+  it("keeps the period preset when its dates are applied unchanged", async () => {
+    await openReports()
+    await pressButton(/^Período:/)
+
+    await pressButton("Aplicar")
+    await pressButton(/^Período:/)
+
+    expect(screen.getByRole("radio", { name: "Este mês" })).toBeChecked()
+  })
+
+  it("retries the options that failed to load", async () => {
+    const api = createReportApi()
+    api.onGet("/teams").networkError()
+    await openReports(api)
+    await pressButton("Equipe")
+    api.onGet("/teams").reply(200, buildPage([buildTeam()]))
+
+    await pressButton("Tentar novamente")
+
+    expect(await screen.findByText("Plantio 1")).toBeOnTheScreen()
   })
 
   it("clears them with one press", async () => {

@@ -76,7 +76,7 @@ it("combines the kind, the period and the search", async () => {
   await pressControl("checkbox", "Acessos")
   await pressButton("Aplicar")
   await pressButton("Período")
-  await pressButton("Mês passado")
+  await pressControl("radio", "Mês passado")
 
   await typeText("Buscar nome, campo ou valor", "fábio")
   await advanceTime(500)
