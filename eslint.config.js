@@ -131,6 +131,17 @@ export default defineConfig(
   {
     files: ["app/src/**", "dev/app/**"],
     extends: [reactHooks.configs.flat.recommended],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "ImportSpecifier[imported.name=/^(startTransition|useDeferredValue)$/]",
+          message:
+            "FlashList mutates its layout while it renders, so an interrupted render with new data crashes it. Debounce instead.",
+        },
+      ],
+    },
   },
   restrictToHermes,
   restrictImports(["domain/src/**"], ["@matula/*", "node:*"]),

@@ -3,10 +3,11 @@ import { IconButton } from "components/controls/IconButton"
 import { Icon } from "components/display/Icon"
 import Search from "lucide-react-native/icons/search"
 import X from "lucide-react-native/icons/x"
-import { type ReactElement, startTransition, useOptimistic } from "react"
+import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 import { spacing } from "styles/tokens"
+import { useDebouncedCallback } from "use-debounce"
 
 import { TextField } from "./TextField"
 
@@ -16,20 +17,25 @@ type SearchFieldProps = {
   onChangeText: (text: string) => void
 }
 
+// The typed character is painted first, and the results in a later frame.
+const CHANGE_DELAY_MS = 40
+
 export function SearchField({
   placeholder,
   value,
   onChangeText,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation()
-  const [typedText, setTypedText] = useOptimistic(value)
+  const [pendingText, setPendingText] = useState<string | null>(null)
+  const typedText = pendingText ?? value
+  const reportText = useDebouncedCallback((text: string) => {
+    setPendingText(null)
+    onChangeText(text)
+  }, CHANGE_DELAY_MS)
 
-  // The typed character is painted first, and the results in a later frame.
   function changeText(text: string): void {
-    startTransition(() => {
-      setTypedText(text)
-      onChangeText(text)
-    })
+    setPendingText(text)
+    reportText(text)
   }
 
   const clearButton = (

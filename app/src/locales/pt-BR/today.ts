@@ -37,6 +37,7 @@ export const today = {
   },
   guests: {
     action: "Adicionar pessoa de outra equipe",
+    search: "Buscar em outras equipes",
     title: "Outras equipes",
     subtitle: "O custo fica com a equipe {{teamName}}.",
   },

@@ -11,6 +11,7 @@ import {
   EMPTY_DRAFT_CONTENT,
   saveDraft,
   selectDraft,
+  selectDraftPeople,
 } from "./slice"
 
 /** Applies `changes`, creating the draft and its `draftId` on the first edit. */
@@ -33,7 +34,7 @@ export function addPeople(
   people: DraftPerson[]
 ): AppThunk<void> {
   return (dispatch, getState) => {
-    const currentPeople = selectDraft(getState(), key)?.people ?? []
+    const currentPeople = selectDraftPeople(getState(), key)
     dispatch(
       updateDraft(key, { people: uniqBy([...currentPeople, ...people], "id") })
     )
@@ -46,7 +47,7 @@ export function removePeople(
 ): AppThunk<void> {
   return (dispatch, getState) => {
     const removedIds = new Set(employeeIds)
-    const currentPeople = selectDraft(getState(), key)?.people ?? []
+    const currentPeople = selectDraftPeople(getState(), key)
     const people = currentPeople.filter(({ id }) => !removedIds.has(id))
     dispatch(updateDraft(key, { people }))
   }

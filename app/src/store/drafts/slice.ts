@@ -64,6 +64,8 @@ export const draftsSlice = createSlice({
   selectors: {
     selectDraft: (state, key: DraftKey): Draft | undefined =>
       state.byKey[serializeKey(key)],
+    selectDraftPeople: (state, key: DraftKey): DraftPerson[] =>
+      (state.byKey[serializeKey(key)] ?? EMPTY_DRAFT_CONTENT).people,
     /** The user's drafts that have people. Compare results with `shallowEqual`. */
     selectStartedDrafts: (state, userId: string): Draft[] =>
       Object.values(state.byKey).filter(
@@ -73,4 +75,5 @@ export const draftsSlice = createSlice({
 })
 
 export const { saveDraft, deleteDraft } = draftsSlice.actions
-export const { selectDraft, selectStartedDrafts } = draftsSlice.selectors
+export const { selectDraft, selectDraftPeople, selectStartedDrafts } =
+  draftsSlice.selectors

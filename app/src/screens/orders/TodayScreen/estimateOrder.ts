@@ -8,7 +8,7 @@ import type { Roster } from "@matula/domain/rosters/schemas"
 import type { MealPrices } from "@matula/domain/settings/schemas"
 import type { Draft } from "store/drafts/slice"
 
-export type OrderEstimate = {
+type OrderEstimate = {
   quantities: OrderQuantities
   /** The only one available, the draft's, or else that of the last order. */
   supplier: Roster["suppliers"][number] | undefined

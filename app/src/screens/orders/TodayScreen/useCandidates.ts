@@ -2,7 +2,13 @@ import type { Roster } from "@matula/domain/rosters/schemas"
 import type { Team } from "@matula/domain/teams/schemas"
 import { toSearchKey } from "@matula/domain/text/search"
 import { useMemo } from "react"
-import type { DraftPerson } from "store/drafts/slice"
+import { shallowEqual } from "react-redux"
+import {
+  type DraftKey,
+  type DraftPerson,
+  selectDraftPeople,
+} from "store/drafts/slice"
+import { useAppSelector } from "store/hooks"
 
 /** A person whom the supervisor can tick. */
 export type Candidate = {
@@ -27,7 +33,7 @@ function toCandidate(
 export function useCandidates(
   team: Team,
   roster: Roster,
-  draftPeople: DraftPerson[] = []
+  draftKey: DraftKey
 ): Candidate[] {
   const candidatesById = useMemo(() => {
     const members = roster.employees.map((employee) =>
@@ -45,10 +51,15 @@ export function useCandidates(
     )
   }, [roster.employees, roster.guests, team.id, team.name])
 
-  const addedCandidates = draftPeople
-    .filter((person) => !candidatesById.has(person.id))
-    .map((person) =>
-      toCandidate(person, person.teamId === team.id ? "former" : "guest")
-    )
+  const addedPeople = useAppSelector(
+    (state) =>
+      selectDraftPeople(state, draftKey).filter(
+        ({ id }) => !candidatesById.has(id)
+      ),
+    shallowEqual
+  )
+  const addedCandidates = addedPeople.map((person) =>
+    toCandidate(person, person.teamId === team.id ? "former" : "guest")
+  )
   return [...candidatesById.values(), ...addedCandidates]
 }

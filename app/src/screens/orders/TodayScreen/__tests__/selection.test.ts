@@ -1,5 +1,6 @@
 import type { Roster } from "@matula/domain/rosters/schemas"
 import { screen } from "@testing-library/react-native"
+import * as listModule from "components/lists/List"
 import * as selectionRowModule from "components/lists/SelectionRow"
 import { pressButton, pressControl, typeText } from "testing/actions"
 import { createFakeApi } from "testing/createFakeApi"
@@ -66,6 +67,17 @@ it("re-renders no other person's row when one is toggled", async () => {
   expect(new Set(titles)).toEqual(
     new Set(["Marcar todos", "João Batista Ramos"])
   )
+})
+
+it("does not re-render the list when a person is toggled", async () => {
+  const renderList = jest.spyOn(listModule, "List")
+  await renderApp({ role: "supervisor" })
+  await pressControl("checkbox", /Adriana/)
+  renderList.mockClear()
+
+  await pressControl("checkbox", /João/)
+
+  expect(renderList).not.toHaveBeenCalled()
 })
 
 it("opens on a recent order type rather than one used months ago", async () => {

@@ -6,26 +6,27 @@ import {
   splitSearchTerms,
 } from "@matula/domain/text/search"
 import { SegmentedControl } from "components/controls/SegmentedControl"
-import { EmptyState } from "components/feedback/EmptyState"
+import { TextButton } from "components/controls/TextButton"
 import { SearchField } from "components/forms/SearchField"
 import { List } from "components/lists/List"
 import { useDisclosure } from "hooks/useDisclosure"
 import uniq from "lodash/uniq"
-import SearchX from "lucide-react-native/icons/search-x"
-import Users from "lucide-react-native/icons/users"
-import { type ReactElement, useDeferredValue, useState } from "react"
+import UserPlus from "lucide-react-native/icons/user-plus"
+import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { selectDraft, selectDraftPeople } from "store/drafts/slice"
 import type { SentOrder } from "store/drafts/submitDraft"
+import { useAppSelector } from "store/hooks"
 import { toOptions } from "utils/toOptions"
 
-import { estimateOrder } from "../estimateOrder"
 import { styles } from "../styles"
 import { useCandidates } from "../useCandidates"
-import { useOrderDraft } from "../useOrderDraft"
+import { useDraftKey } from "../useDraftKey"
 import { useReservations } from "../useReservations"
-import { AddGuestButton } from "./AddGuestButton"
 import { AllOrderedFooter } from "./AllOrderedFooter"
+import { GuestSheet } from "./GuestSheet"
+import { NoCandidates } from "./NoCandidates"
 import { PersonRow } from "./PersonRow"
 import { PickupNotice } from "./PickupNotice"
 import { ReviewSheet } from "./ReviewSheet"
@@ -42,6 +43,10 @@ type OrderBuilderProps = {
   onSent: (sentOrder: SentOrder) => void
 }
 
+/**
+ * A tick does not render this component or its list: the row, the selection
+ * bar and the footer each select the draft from the store.
+ */
 export function OrderBuilder({
   team,
   teams,
@@ -52,21 +57,29 @@ export function OrderBuilder({
 }: OrderBuilderProps): ReactElement {
   const { t } = useTranslation()
   const reviewSheet = useDisclosure()
+  const guestSheet = useDisclosure()
+  const openGuestSheet = teams.length > 1 ? guestSheet.open : undefined
   const [searchText, setSearchText] = useState("")
-  const orderDraft = useOrderDraft(team.id, serviceDate, roster)
-  const { draft, draftKey, selectedIds } = orderDraft
-  const candidates = useCandidates(team, roster, draft?.people)
+  const { draftKey, setType } = useDraftKey(team.id, serviceDate, roster)
+  const reviewedDraft = useAppSelector((state) =>
+    reviewSheet.isOpen ? selectDraft(state, draftKey) : undefined
+  )
+
+  const candidates = useCandidates(team, roster, draftKey)
   const people = candidates.map((candidate) => candidate.person)
   const { reservations, conflictsByEmployeeId } = useReservations(
     draftKey,
     people
   )
-  const estimate = estimateOrder(roster, draftKey.type, draft)
   const conflicts = people.flatMap(
     ({ id }) => conflictsByEmployeeId.get(id) ?? []
   )
-  const isEveryoneOrdered =
-    people.length > 0 && conflicts.length === people.length
+  const isEveryoneOrdered = useAppSelector(
+    (state) =>
+      people.length > 0 &&
+      conflicts.length === people.length &&
+      selectDraftPeople(state, draftKey).length === 0
+  )
 
   const searchTerms = splitSearchTerms(searchText)
   const visibleCandidates = candidates.filter(({ searchKey }) =>
@@ -90,87 +103,85 @@ export function OrderBuilder({
           accessibilityLabel={t("today.orderType")}
           options={toOptions(orderTypeLabels)}
           value={draftKey.type}
-          onChange={orderDraft.setType}
+          onChange={setType}
         />
-        <SearchField
-          placeholder={t("common.searchPeople")}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        {people.length > 0 && (
+          <SearchField
+            placeholder={t("common.searchPeople")}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        )}
       </View>
-      <SelectionBar
-        orderDraft={orderDraft}
-        people={people}
-        visiblePeople={visibleCandidates.map((candidate) => candidate.person)}
-        conflictsByEmployeeId={conflictsByEmployeeId}
-        lastOrder={roster.lastOrders.find(({ type }) => type === draftKey.type)}
-      />
-    </>
-  )
-  const emptyState =
-    candidates.length === 0 ? (
-      <EmptyState
-        icon={Users}
-        title={t("today.empty.noPeopleTitle")}
-        message={t("today.empty.noPeopleMessage")}
-      />
-    ) : (
-      <EmptyState
-        icon={SearchX}
-        title={t("today.empty.noMatchTitle")}
-        message={t("today.empty.noMatchMessage")}
-      />
-    )
-
-  const list = (
-    <List
-      data={visibleCandidates}
-      keyExtractor={({ person }) => person.id}
-      renderItem={({ item: { person, relation } }) => (
-        <PersonRow
-          person={person}
-          relation={relation}
-          conflict={conflictsByEmployeeId.get(person.id)}
+      {visibleCandidates.length > 0 && (
+        <SelectionBar
           draftKey={draftKey}
+          people={people}
+          visiblePeople={visibleCandidates.map(({ person }) => person)}
+          conflictsByEmployeeId={conflictsByEmployeeId}
+          lastOrder={roster.lastOrders.find(
+            ({ type }) => type === draftKey.type
+          )}
         />
       )}
-      onRefresh={onRefresh}
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
-      ListFooterComponent={
-        teams.length > 1 ? (
-          <AddGuestButton team={team} draftKey={draftKey} />
-        ) : null
-      }
-    />
+    </>
   )
-  // A tick paints its own row and the footer first, and the rest of the list
-  // later. Another draft's list is never deferred: a tap must not edit the old one.
-  const deferredList = useDeferredValue(list)
-  const isSameDraft = useDeferredValue(draftKey) === draftKey
 
   return (
     <>
-      {isSameDraft ? deferredList : list}
-      {isEveryoneOrdered && selectedIds.size === 0 ? (
+      <List
+        data={visibleCandidates}
+        keyExtractor={({ person }) => person.id}
+        renderItem={({ item: { person, relation } }) => (
+          <PersonRow
+            person={person}
+            relation={relation}
+            conflict={conflictsByEmployeeId.get(person.id)}
+            draftKey={draftKey}
+          />
+        )}
+        onRefresh={onRefresh}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <NoCandidates
+            reason={people.length === 0 ? "noPeople" : "noMatch"}
+            onSearchGuests={openGuestSheet}
+          />
+        }
+        ListFooterComponent={
+          openGuestSheet && visibleCandidates.length > 0 ? (
+            <TextButton
+              icon={UserPlus}
+              label={t("today.guests.action")}
+              onPress={openGuestSheet}
+            />
+          ) : null
+        }
+      />
+      {isEveryoneOrdered ? (
         <AllOrderedFooter
           companyId={team.companyId}
           orderNumbers={uniq(conflicts.map((conflict) => conflict.orderNumber))}
         />
       ) : (
         <SummaryFooter
+          draftKey={draftKey}
           roster={roster}
-          estimate={estimate}
-          hasPeople={selectedIds.size > 0}
           onReview={reviewSheet.open}
         />
       )}
-      {reviewSheet.isOpen && draft && (
+      {guestSheet.isOpen && (
+        <GuestSheet
+          team={team}
+          draftKey={draftKey}
+          onClose={guestSheet.close}
+        />
+      )}
+      {reviewedDraft && (
         <ReviewSheet
-          draft={draft}
+          draft={reviewedDraft}
           teamName={team.name}
           roster={roster}
-          estimate={estimate}
           reservations={reservations}
           onSent={handleSent}
           onClose={reviewSheet.close}

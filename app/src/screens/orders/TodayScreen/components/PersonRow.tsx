@@ -6,7 +6,7 @@ import { addPeople, removePeople } from "store/drafts/editDraft"
 import {
   type DraftKey,
   type DraftPerson,
-  selectDraft,
+  selectDraftPeople,
 } from "store/drafts/slice"
 import { useAppDispatch, useAppSelector } from "store/hooks"
 import { joinDetails } from "utils/joinDetails"
@@ -30,9 +30,7 @@ export const PersonRow = memo(function PersonRow({
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const isSelected = useAppSelector((state) =>
-    Boolean(
-      selectDraft(state, draftKey)?.people.some(({ id }) => id === person.id)
-    )
+    selectDraftPeople(state, draftKey).some(({ id }) => id === person.id)
   )
 
   function togglePerson(): void {

@@ -14,7 +14,7 @@ import type { SentOrder, SubmitFailure } from "store/drafts/submitDraft"
 import { useAppDispatch } from "store/hooks"
 import { joinDetails } from "utils/joinDetails"
 
-import type { OrderEstimate } from "../estimateOrder"
+import { estimateOrder } from "../estimateOrder"
 import { useDraftSubmission } from "../useDraftSubmission"
 import { PickupTimeChoice } from "./PickupTimeChoice"
 import { RepeatedMealNotices } from "./RepeatedMealNotices"
@@ -25,7 +25,6 @@ type ReviewSheetProps = {
   draft: Draft
   teamName: string
   roster: Roster
-  estimate: OrderEstimate
   reservations: Reservation[]
   onSent: (sentOrder: SentOrder) => void
   onClose: () => void
@@ -35,7 +34,6 @@ export function ReviewSheet({
   draft,
   teamName,
   roster,
-  estimate: { quantities, supplier, pricesCents },
   reservations,
   onSent,
   onClose,
@@ -45,6 +43,11 @@ export function ReviewSheet({
   const [failure, setFailure] = useState<SubmitFailure | null>(null)
   const [isTimeValid, setIsTimeValid] = useState(true)
   const { sendDraft, isSending } = useDraftSubmission(onSent, setFailure)
+  const { quantities, supplier, pricesCents } = estimateOrder(
+    roster,
+    draft.type,
+    draft
+  )
 
   function sendOrder(): Promise<void> {
     setFailure(null)

@@ -6,14 +6,16 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { addPeople, removePeople, updateDraft } from "store/drafts/editDraft"
-import type { DraftPerson } from "store/drafts/slice"
-import { useAppDispatch } from "store/hooks"
+import {
+  type DraftKey,
+  type DraftPerson,
+  selectDraftPeople,
+} from "store/drafts/slice"
+import { useAppDispatch, useAppSelector } from "store/hooks"
 import { layout } from "styles/layout"
 
-import type { OrderDraft } from "../useOrderDraft"
-
 type SelectionBarProps = {
-  orderDraft: OrderDraft
+  draftKey: DraftKey
   people: DraftPerson[]
   /** Those of `people` who match the search. */
   visiblePeople: DraftPerson[]
@@ -23,7 +25,7 @@ type SelectionBarProps = {
 
 /** "Marcar todos" and "Repetir último". Both skip people who are locked. */
 export function SelectionBar({
-  orderDraft: { draftKey, selectedIds },
+  draftKey,
   people,
   visiblePeople,
   conflictsByEmployeeId,
@@ -31,6 +33,10 @@ export function SelectionBar({
 }: SelectionBarProps): ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
+  const selectedPeople = useAppSelector((state) =>
+    selectDraftPeople(state, draftKey)
+  )
+  const selectedIds = new Set(selectedPeople.map((person) => person.id))
   const isSelected = ({ id }: DraftPerson): boolean => selectedIds.has(id)
   const isAvailable = ({ id }: DraftPerson): boolean =>
     !conflictsByEmployeeId.has(id)

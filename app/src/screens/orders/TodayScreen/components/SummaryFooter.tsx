@@ -8,24 +8,31 @@ import { QuantityFigures } from "components/orders/QuantityFigures"
 import { useIsKeyboardVisible } from "hooks/useIsKeyboardVisible"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
+import { type DraftKey, selectDraft } from "store/drafts/slice"
+import { useAppSelector } from "store/hooks"
 
-import type { OrderEstimate } from "../estimateOrder"
+import { estimateOrder } from "../estimateOrder"
 
 type SummaryFooterProps = {
+  draftKey: DraftKey
   roster: Roster
-  estimate: OrderEstimate
-  hasPeople: boolean
   onReview: () => void
 }
 
 export function SummaryFooter({
+  draftKey,
   roster,
-  estimate: { quantities, pricesCents },
-  hasPeople,
   onReview,
 }: SummaryFooterProps): ReactElement {
   const { t } = useTranslation()
   const isKeyboardVisible = useIsKeyboardVisible()
+  const draft = useAppSelector((state) => selectDraft(state, draftKey))
+  const personCount = draft?.people.length ?? 0
+  const { quantities, pricesCents } = estimateOrder(
+    roster,
+    draftKey.type,
+    draft
+  )
 
   function renderAction(): ReactElement {
     if (!pricesCents) {
@@ -34,7 +41,7 @@ export function SummaryFooter({
     if (roster.suppliers.length === 0) {
       return <Notice message={t("today.noSupplier")} />
     }
-    if (!hasPeople) {
+    if (personCount === 0) {
       return (
         <Button isDisabled label={t("today.selectPeople")} onPress={onReview} />
       )

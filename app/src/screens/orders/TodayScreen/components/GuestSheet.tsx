@@ -1,10 +1,11 @@
 import type { Team } from "@matula/domain/teams/schemas"
-import { EmptyState } from "components/feedback/EmptyState"
+import { Button } from "components/controls/Button"
+import { NoMatches } from "components/feedback/NoMatches"
 import { SearchField } from "components/forms/SearchField"
 import { Toolbar } from "components/layout/Toolbar"
 import { PagedList } from "components/lists/PagedList"
+import { Sheet } from "components/sheets/Sheet"
 import { useServerSearch } from "hooks/useServerSearch"
-import SearchX from "lucide-react-native/icons/search-x"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useListEmployeesInfiniteQuery } from "services/api/employees"
@@ -13,14 +14,14 @@ import type { DraftKey } from "store/drafts/slice"
 import { useReservations } from "../useReservations"
 import { PersonRow } from "./PersonRow"
 
+type GuestSheetProps = { team: Team; draftKey: DraftKey; onClose: () => void }
+
 /** The active employees of the other teams in scope. */
-export function GuestList({
+export function GuestSheet({
   team,
   draftKey,
-}: {
-  team: Team
-  draftKey: DraftKey
-}): ReactElement {
+  onClose,
+}: GuestSheetProps): ReactElement {
   const { t } = useTranslation()
   const { field: searchField, searchText } = useServerSearch()
   const query = useListEmployeesInfiniteQuery({
@@ -33,15 +34,20 @@ export function GuestList({
   const { conflictsByEmployeeId } = useReservations(draftKey, employees)
 
   return (
-    <>
+    <Sheet
+      isFullHeight
+      title={t("today.guests.title")}
+      subtitle={t("today.guests.subtitle", { teamName: team.name })}
+      footer={<Button label={t("common.done")} onPress={onClose} />}
+      onClose={onClose}
+    >
       <Toolbar>
         <SearchField placeholder={t("common.searchPeople")} {...searchField} />
       </Toolbar>
       <PagedList
         query={query}
         emptyState={
-          <EmptyState
-            icon={SearchX}
+          <NoMatches
             title={t("today.empty.noMatchTitle")}
             message={t("today.empty.noMatchMessage")}
           />
@@ -55,6 +61,6 @@ export function GuestList({
           />
         )}
       />
-    </>
+    </Sheet>
   )
 }
