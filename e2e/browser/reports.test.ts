@@ -135,8 +135,8 @@ test("the restaurant reads the same statement in History", async ({
   await selectInvoicePeriod(page)
 
   await expect(page.getByRole("button", { name: "almoços ×" })).toHaveText([
-    /10 almoços × R\$ 19,90R\$ 199,00/,
-    /10 almoços × R\$ 22,00R\$ 220,00/,
+    /10 almoços ×\sR\$\s19,90R\$ 199,00/,
+    /10 almoços ×\sR\$\s22,00R\$ 220,00/,
   ])
   await expect(page.getByLabel("Retirado: R$ 419,00")).toBeVisible()
 })

@@ -32,3 +32,8 @@ export function listRequestBodies(api: MockAdapter, url: string) {
     .filter((request) => request.url === url && request.data)
     .map((request) => JSON.parse(request.data))
 }
+
+/** The query parameters of the app's last request to `url`. */
+export function getLastParams(api: MockAdapter, url: string) {
+  return api.history.findLast((request) => request.url === url)?.params
+}

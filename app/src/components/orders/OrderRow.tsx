@@ -1,5 +1,4 @@
 import { formatCount } from "@matula/domain/format/counts"
-import { orderTypeLabels } from "@matula/domain/format/labels"
 import { formatCurrency } from "@matula/domain/format/numbers"
 import type { OrderSummary } from "@matula/domain/orders/schemas"
 import { Text } from "components/display/Text"
@@ -7,10 +6,10 @@ import { ListRow } from "components/lists/ListRow"
 import { useOpenOrder } from "hooks/useOpenOrder"
 import { useSelectedCompany } from "hooks/useSelectedCompany"
 import { memo, type ReactElement } from "react"
-import { useTranslation } from "react-i18next"
 import { StyleSheet } from "react-native"
 import { joinDetails } from "utils/joinDetails"
 
+import { formatOrderTitle } from "./formatOrderTitle"
 import { OrderStatusChip } from "./OrderStatusChip"
 import { OverdueTag } from "./OverdueTag"
 
@@ -24,18 +23,13 @@ export const OrderRow = memo(function OrderRow({
   order,
   hidesFront = false,
 }: OrderRowProps): ReactElement {
-  const { t } = useTranslation()
   const openOrder = useOpenOrder()
   const hasSeveralCompanies = useSelectedCompany().companyIds.length > 1
   const isCancelled = order.status === "cancelled"
 
   return (
     <ListRow
-      title={joinDetails(
-        order.teamName,
-        orderTypeLabels[order.type],
-        t("orders.number", { orderNumber: order.orderNumber })
-      )}
+      title={formatOrderTitle(order)}
       subtitle={joinDetails(
         !hidesFront && hasSeveralCompanies && order.companyName,
         !hidesFront && order.frontName,

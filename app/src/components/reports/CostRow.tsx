@@ -34,9 +34,18 @@ export function CostRow({
   const color = onPress ? "text" : "textMuted"
   const content = (
     <>
-      <View style={layout.row}>
-        {meal && <MealMark meal={meal} />}
-        <Text variant="bodyStrong" color={color} style={layout.fill}>
+      <View style={styles.titleRow}>
+        {meal && (
+          <View style={styles.mark}>
+            <MealMark meal={meal} />
+          </View>
+        )}
+        <Text
+          variant="bodyStrong"
+          color={color}
+          numberOfLines={3}
+          style={layout.fill}
+        >
           {title}
         </Text>
         <Text variant="bodyStrong" color={color}>
@@ -72,5 +81,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingVertical: spacing.sm,
   },
+  titleRow: { flexDirection: "row", gap: spacing.sm },
+  mark: { paddingTop: spacing.xs },
   indented: { marginLeft: spacing.md + spacing.sm },
 })

@@ -4,7 +4,6 @@ import { UNFINISHED_STATUSES } from "@matula/domain/orders/status"
 import type { PeriodTotals } from "@matula/domain/reports/schemas"
 import { getPickupLabel } from "@matula/domain/reports/statement"
 import { Caption } from "components/display/Caption"
-import { Text } from "components/display/Text"
 import type { ReactElement, ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -12,6 +11,7 @@ import { layout } from "styles/layout"
 import { joinDetails } from "utils/joinDetails"
 
 import { type Tile, TileGrid } from "./TileGrid"
+import { TotalCost } from "./TotalCost"
 import { useOpenReportOrders } from "./useOpenReportOrders"
 
 type CostSummaryProps = {
@@ -57,7 +57,7 @@ export function CostSummary({
         <Caption>
           {joinDetails(label, formatCount(orderCount, "order"))}
         </Caption>
-        <Text variant="figureLarge">{formatCurrency(totalCents)}</Text>
+        <TotalCost cents={totalCents} />
         {children}
       </View>
       <TileGrid tiles={tiles} />

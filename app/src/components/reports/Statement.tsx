@@ -1,4 +1,3 @@
-import { formatCount } from "@matula/domain/format/counts"
 import type { SupplierStatement } from "@matula/domain/reports/schemas"
 import { groupStatementLines } from "@matula/domain/reports/statement"
 import { Notice } from "components/feedback/Notice"
@@ -28,10 +27,7 @@ function CancelledOrdersNotice({
   return (
     <Notice
       tone="neutral"
-      message={t("reports.statement.cancelled", {
-        count: cancelledOrderCount,
-        orders: formatCount(cancelledOrderCount, "order"),
-      })}
+      message={t("reports.statement.cancelled", { count: cancelledOrderCount })}
       onPress={() =>
         openOrders(t("reports.cancelledOrders"), { status: ["cancelled"] })
       }

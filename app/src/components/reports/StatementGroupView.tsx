@@ -27,16 +27,18 @@ function GroupHeading({ group }: { group: StatementGroup }): ReactElement {
       ? [group.companyName, group.supplierName]
       : [group.supplierName, group.companyName]
   return (
-    <View style={[layout.row, styles.heading]}>
-      <View style={layout.fill}>
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        <Caption>{subtitle}</Caption>
-      </View>
-      <Text variant="bodyBold">
-        {formatCurrency(sumLineCents(group.lines))}
+    <View style={styles.heading}>
+      <Text role="heading" variant="heading" numberOfLines={2}>
+        {title}
       </Text>
+      <View style={layout.row}>
+        <Caption numberOfLines={2} style={layout.fill}>
+          {subtitle}
+        </Caption>
+        <Text variant="bodyBold">
+          {formatCurrency(sumLineCents(group.lines))}
+        </Text>
+      </View>
     </View>
   )
 }

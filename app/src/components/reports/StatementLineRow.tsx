@@ -4,6 +4,7 @@ import { formatCurrency } from "@matula/domain/format/numbers"
 import { UNFINISHED_STATUSES } from "@matula/domain/orders/status"
 import type { StatementLine } from "@matula/domain/reports/schemas"
 import type { ReactElement } from "react"
+import { preventLineBreaks } from "utils/preventLineBreaks"
 
 import { CostRow } from "./CostRow"
 import { useOpenReportOrders } from "./useOpenReportOrders"
@@ -14,7 +15,8 @@ export function StatementLineRow({
   line: StatementLine
 }): ReactElement {
   const openOrders = useOpenReportOrders()
-  const title = `${formatCount(line.quantity, line.meal)} × ${formatCurrency(line.unitPriceCents)}`
+  const price = preventLineBreaks(`× ${formatCurrency(line.unitPriceCents)}`)
+  const title = `${formatCount(line.quantity, line.meal)} ${price}`
 
   function openLineOrders(): void {
     openOrders(title, {

@@ -6,6 +6,7 @@ import { useListSuppliersQuery } from "services/api/suppliers"
 import { useListTeamsQuery } from "services/api/teams"
 import { useAppSelector } from "store/hooks"
 import { selectCompanyOptions } from "store/session/slice"
+import { truncateName } from "utils/truncateName"
 
 import { useReportFilters } from "./useReportFilters"
 
@@ -35,7 +36,7 @@ export function useFilterDescription(): string | undefined {
       const ids = selection[name]
       const record = recordsByFilter[name]?.find(({ id }) => id === ids[0])
       return record && ids.length === 1
-        ? record.name
+        ? truncateName(record.name)
         : t(`reports.filterCounts.${name}`, { count: ids.length })
     }
   )

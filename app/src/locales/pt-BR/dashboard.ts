@@ -13,20 +13,20 @@ export const dashboard = {
     cancelled: "Cancelados",
   },
   cancelled_one: "{{count}} cancelado",
-  cancelled_other: "{{count}} cancelados",
+  cancelled_other: "{{count, number}} cancelados",
   overdue: {
     title: "Atrasados",
     notice_one: "{{count}} pedido atrasado",
-    notice_other: "{{count}} pedidos atrasados",
+    notice_other: "{{count, number}} pedidos atrasados",
     frontTag_one: "{{count}} atrasado",
-    frontTag_other: "{{count}} atrasados",
+    frontTag_other: "{{count, number}} atrasados",
   },
   missingOrders: {
     title: "Equipes sem pedido",
     notice_one: "{{count}} equipe ainda não pediu hoje",
-    notice_other: "{{count}} equipes ainda não pediram hoje",
+    notice_other: "{{count, number}} equipes ainda não pediram hoje",
     frontTag_one: "{{count}} equipe sem pedido",
-    frontTag_other: "{{count}} equipes sem pedido",
+    frontTag_other: "{{count, number}} equipes sem pedido",
     teamTag: "Ainda não pediu hoje",
     emptyTitle: "Todas as equipes já pediram",
     emptyMessage: "Acompanhe o andamento dos pedidos no painel.",
@@ -34,7 +34,7 @@ export const dashboard = {
   earlier: {
     title: "Dias anteriores",
     notice_one: "{{count}} em aberto de dias anteriores",
-    notice_other: "{{count}} em aberto de dias anteriores",
+    notice_other: "{{count, number}} em aberto de dias anteriores",
   },
   noProblems: "Todas as equipes pediram, sem atrasos.",
   empty: {
@@ -43,7 +43,6 @@ export const dashboard = {
   },
   front: {
     noOrders: "Nenhum pedido hoje",
-    ordersFailed: "Não foi possível carregar os pedidos desta frente.",
     teams: "Equipes",
     noTeams: "Esta frente não tem equipes ativas.",
     noSupervisor: "Sem supervisor",

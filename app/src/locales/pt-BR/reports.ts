@@ -63,8 +63,9 @@ export const reports = {
     linkDescription: "Confira a fatura, preço por preço",
     subtotal: "Subtotal {{label}}",
     showNotPickedUp: "Ver os pedidos não retirados",
-    cancelled_one: "{{orders}} cancelado não entra na medição.",
-    cancelled_other: "{{orders}} cancelados não entram na medição.",
+    cancelled_one: "1 pedido cancelado não entra na medição",
+    cancelled_other:
+      "{{count, number}} pedidos cancelados não entram na medição",
   },
   export: {
     title: "Exportar",
@@ -72,7 +73,6 @@ export const reports = {
     format: "Formato",
     formats: { csv: "Planilha CSV", pdf: "Documento PDF" },
     submit: "Exportar {{format}}",
-
     groupings: {
       day: {
         title: "Por dia",

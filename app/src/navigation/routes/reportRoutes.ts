@@ -1,5 +1,5 @@
 import { BreakdownScreen } from "screens/reports/BreakdownScreen/BreakdownScreen"
-import { SupervisorReportsScreen } from "screens/reports/ReportsScreen/ReportsScreen"
+import { SupervisorReportsScreen } from "screens/reports/ReportsScreen/SupervisorReportsScreen"
 import { StatementScreen } from "screens/reports/StatementScreen/StatementScreen"
 
 import { useCanReadReports, useIsSupervisor } from "../conditions"

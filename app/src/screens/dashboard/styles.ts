@@ -17,6 +17,6 @@ export const styles = StyleSheet.create({
   costToggle: { marginBottom: -spacing.md },
   // The button keeps its touch target without making the title row taller.
   titleAction: { marginVertical: -spacing.md },
-  frontFooter: { gap: spacing.lg, paddingTop: spacing.lg },
+  frontFooter: { paddingTop: spacing.lg },
   emptyText: { paddingVertical: spacing.sm },
 })

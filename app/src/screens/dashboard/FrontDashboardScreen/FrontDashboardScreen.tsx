@@ -6,6 +6,7 @@ import { MissingRecord } from "components/organization/MissingRecord"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { joinDetails } from "utils/joinDetails"
+import { truncateName } from "utils/truncateName"
 
 import { useDashboardQuery } from "../useDashboardQuery"
 import { FrontContent } from "./components/FrontContent"
@@ -23,7 +24,11 @@ export function FrontDashboardScreen({
     <StackScreen
       title={front?.name ?? t("common.front")}
       subtitle={
-        front && joinDetails(front.companyName, frontKindLabels[front.kind])
+        front &&
+        joinDetails(
+          truncateName(front.companyName),
+          frontKindLabels[front.kind]
+        )
       }
     >
       <QueryContent query={query}>

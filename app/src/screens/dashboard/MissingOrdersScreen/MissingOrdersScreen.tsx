@@ -4,6 +4,7 @@ import { QueryContent } from "components/feedback/QueryContent"
 import { StackScreen } from "components/layout/StackScreen"
 import { GroupHeading } from "components/lists/GroupHeading"
 import { List } from "components/lists/List"
+import upperFirst from "lodash/upperFirst"
 import CircleCheck from "lucide-react-native/icons/circle-check"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
@@ -21,7 +22,7 @@ export function MissingOrdersScreen(): ReactElement {
   return (
     <StackScreen
       title={t("dashboard.missingOrders.title")}
-      subtitle={date && formatDateWithWeekday(date)}
+      subtitle={date && upperFirst(formatDateWithWeekday(date))}
     >
       <QueryContent query={query}>
         {({ companies, fronts }) => (

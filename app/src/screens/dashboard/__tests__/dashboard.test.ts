@@ -5,7 +5,7 @@ import type {
 import { NO_ORDERS, sumTotals } from "@matula/domain/dashboard/sumTotals"
 import { screen } from "@testing-library/react-native"
 import { pressButton } from "testing/actions"
-import { createFakeApi } from "testing/createFakeApi"
+import { createFakeApi, getLastParams } from "testing/createFakeApi"
 import {
   buildId,
   buildOrder,
@@ -52,17 +52,12 @@ function buildDashboard(fronts: DashboardFront[]): Dashboard {
   return { ...totals, date: "2027-01-08", companies: [company], fronts }
 }
 
-async function renderDashboard(
+function renderDashboard(
   fronts = [frontOnTime, frontMissingOrder, overdueFront]
 ) {
   const api = createFakeApi()
   api.onGet("/dashboard").reply(() => [200, buildDashboard(fronts)])
-  const app = await renderApp({ role: "management", api })
-
-  function getLastParams(url: string) {
-    return api.history.get.findLast((request) => request.url === url)?.params
-  }
-  return { ...app, getLastParams }
+  return renderApp({ role: "management", api })
 }
 
 it("lists fronts with overdue orders first, then those missing an order", async () => {
@@ -93,20 +88,20 @@ it.each([
     { status: ["pending", "preparing", "ready"], endDate: "2027-01-07" },
   ],
 ])("opens the orders behind %j", async (buttonName, expectedParams) => {
-  const { getLastParams } = await renderDashboard()
+  const { api } = await renderDashboard()
 
   await pressButton(buttonName)
 
-  expect(getLastParams("/orders")).toMatchObject(expectedParams)
+  expect(getLastParams(api, "/orders")).toMatchObject(expectedParams)
 })
 
 it("opens the report behind a front's share of the cost", async () => {
-  const { getLastParams } = await renderDashboard()
+  const { api } = await renderDashboard()
 
   await pressButton("Ver por frente")
   await pressButton("Fazenda Boa Vista: R$ 1.000,00")
 
-  expect(getLastParams("/reports")).toMatchObject({
+  expect(getLastParams(api, "/reports")).toMatchObject({
     frontId: [ids.front],
     startDate: "2027-01-01",
     endDate: "2027-01-08",
@@ -124,12 +119,12 @@ it("lists the teams that have not ordered, with their supervisors", async () => 
 })
 
 it("opens a front with its cost, today's orders and teams", async () => {
-  const { api, getLastParams } = await renderDashboard()
+  const { api } = await renderDashboard()
   api.onGet("/orders").reply(200, buildPage([buildOrder()]))
 
   await pressButton(/Fazenda Santa Rita/)
 
-  expect(getLastParams("/orders")).toMatchObject({
+  expect(getLastParams(api, "/orders")).toMatchObject({
     frontId: [frontMissingOrder.id],
     ...TODAY,
   })

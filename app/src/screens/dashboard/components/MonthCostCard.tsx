@@ -1,10 +1,9 @@
 import { formatMonthName } from "@matula/domain/format/dates"
-import { formatCurrency } from "@matula/domain/format/numbers"
 import { Touchable } from "components/controls/Touchable"
 import { Caption } from "components/display/Caption"
 import { Card } from "components/display/Card"
 import { Icon } from "components/display/Icon"
-import { Text } from "components/display/Text"
+import { TotalCost } from "components/reports/TotalCost"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import type { ReactElement, ReactNode } from "react"
 import { useTranslation } from "react-i18next"
@@ -37,7 +36,7 @@ export function MonthCostCard({
           </Caption>
           <Icon icon={ChevronRight} color="textSecondary" size={20} />
         </View>
-        <Text variant="figureLarge">{formatCurrency(costCents)}</Text>
+        <TotalCost cents={costCents} />
       </Touchable>
       {children}
     </Card>

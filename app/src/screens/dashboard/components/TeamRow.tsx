@@ -5,6 +5,7 @@ import { useOpenOrderList } from "hooks/useOpenOrderList"
 import type { ReactElement, ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { joinDetails } from "utils/joinDetails"
+import { truncateName } from "utils/truncateName"
 
 type TeamRowProps = { team: DashboardTeam; children?: ReactNode }
 
@@ -15,7 +16,7 @@ export function TeamRow({ team, children }: TeamRowProps): ReactElement {
     <ListRow
       title={team.name}
       subtitle={joinDetails(
-        team.supervisorName ?? t("dashboard.front.noSupervisor"),
+        truncateName(team.supervisorName ?? t("dashboard.front.noSupervisor")),
         formatCount(team.activeEmployeeCount, "person")
       )}
       onPress={() => openOrderList(team.name, { teamId: [team.id] })}

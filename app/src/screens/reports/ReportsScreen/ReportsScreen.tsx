@@ -1,6 +1,4 @@
-import { StackScreen } from "components/layout/StackScreen"
 import { TabScreen } from "components/layout/TabScreen"
-import { useSelectedCompany } from "hooks/useSelectedCompany"
 import { useHasOrdersTab } from "navigation/conditions"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
@@ -30,20 +28,5 @@ export function ReportsScreen(): ReactElement {
     >
       <ReportContent />
     </TabScreen>
-  )
-}
-
-/** A supervisor has no Reports tab, and opens this from Orders. */
-export function SupervisorReportsScreen(): ReactElement {
-  const { t } = useTranslation()
-  const company = useSelectedCompany()
-  return (
-    <StackScreen
-      title={t("tabs.Reports")}
-      subtitle={company.label}
-      action={<ExportButton initialGrouping="day" />}
-    >
-      <ReportContent />
-    </StackScreen>
   )
 }

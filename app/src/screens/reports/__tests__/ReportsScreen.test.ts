@@ -1,14 +1,10 @@
 import { screen } from "@testing-library/react-native"
 import { pressButton, pressControl } from "testing/actions"
+import { getLastParams } from "testing/createFakeApi"
 import { buildPage, buildTeam, ids, people } from "testing/records"
 import { renderApp } from "testing/renderApp"
 
-import {
-  buildReport,
-  createReportApi,
-  getLastParams,
-  openReports,
-} from "./support"
+import { buildReport, createReportApi, openReports } from "./support"
 
 async function filterByTeam() {
   await pressButton("Equipe")
@@ -132,7 +128,8 @@ describe("chart", () => {
 
     await pressControl("radio", /^04\/01\/2027/)
 
-    expect(screen.getByText("segunda, 04/01/2027")).toBeOnTheScreen()
+    // The table by day has the other one.
+    expect(screen.getAllByText("Segunda, 04/01/2027")).toHaveLength(2)
     expect(screen.getByText("10 refeições")).toBeOnTheScreen()
   })
 

@@ -1,9 +1,10 @@
 import { screen } from "@testing-library/react-native"
 import { pressButton, pressControl } from "testing/actions"
+import { getLastParams } from "testing/createFakeApi"
 import { ids } from "testing/records"
 import { renderApp } from "testing/renderApp"
 
-import { createReportApi, getLastParams, openReports } from "./support"
+import { createReportApi, openReports } from "./support"
 
 describe("statement", () => {
   async function openStatement() {
@@ -96,16 +97,16 @@ describe("export", () => {
     expect(screen.getByText("Preparando o arquivo…")).toBeOnTheScreen()
   })
 
-  it("offers no retry of a failed PDF once CSV is chosen", async () => {
+  it("clears the error of a failed PDF once CSV is chosen", async () => {
     const { api } = await openExportSheet()
     api.onGet(EXPORT_PATH).networkError()
     await pressControl("radio", "Documento PDF")
     await pressButton("Exportar PDF")
-    await screen.findByText("Tentar novamente")
+    await screen.findByRole("alert")
 
     await pressControl("radio", "Planilha CSV")
 
-    expect(screen.queryByText("Tentar novamente")).not.toBeOnTheScreen()
+    expect(screen.queryByRole("alert")).not.toBeOnTheScreen()
   })
 
   it("retries after a failure", async () => {
@@ -113,8 +114,9 @@ describe("export", () => {
     api.onGet(EXPORT_PATH).networkErrorOnce()
     api.onGet(EXPORT_PATH).reply(200, bytes, headers)
     await pressButton("Exportar CSV")
+    await screen.findByRole("alert")
 
-    await pressButton("Tentar novamente")
+    await pressButton("Exportar CSV")
 
     expect(services.sharing.shareFile).toHaveBeenCalledTimes(1)
   })

@@ -117,10 +117,3 @@ export async function openReports(api = createReportApi()) {
   await pressControl("tab", "Relatórios")
   return app
 }
-
-export function getLastParams(
-  api: ReturnType<typeof createFakeApi>,
-  url: string
-) {
-  return api.history.filter((request) => request.url === url).at(-1)?.params
-}

@@ -9,6 +9,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { layout } from "styles/layout"
 import { joinDetails } from "utils/joinDetails"
+import { truncateName } from "utils/truncateName"
 
 import type { BreakdownItem } from "../breakdownItems"
 import { useOpenBreakdownItem } from "../useOpenBreakdownItem"
@@ -33,7 +34,9 @@ export function BreakdownRow({ item }: { item: BreakdownItem }): ReactElement {
     <CostRow
       title={name}
       subtitle={joinDetails(
-        hasSeveralCompanies && item.companyName,
+        hasSeveralCompanies &&
+          item.companyName &&
+          truncateName(item.companyName),
         item.registration
           ? t("common.registration", { registration: item.registration })
           : formatCount(item.orderCount, "order")

@@ -1,6 +1,7 @@
 import type { ExportQuery } from "@matula/domain/reports/schemas"
 import { Button } from "components/controls/Button"
 import { DownloadStatus } from "components/feedback/DownloadStatus"
+import { Notice } from "components/feedback/Notice"
 import { useFileDownload } from "hooks/useFileDownload"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
@@ -16,7 +17,12 @@ export function ExportDownload({
   const format = query.format.toUpperCase()
   return (
     <>
-      <DownloadStatus state={state} />
+      {/* The button below is the retry. */}
+      {state.status === "failed" ? (
+        <Notice tone="error" message={state.message} />
+      ) : (
+        <DownloadStatus state={state} />
+      )}
       <Button
         label={t("reports.export.submit", { format })}
         isLoading={state.status === "downloading"}

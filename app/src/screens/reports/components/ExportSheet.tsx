@@ -30,7 +30,7 @@ export function ExportSheet({
   const [groupBy, setGroupBy] = useState(initialGrouping)
   const [format, setFormat] = useState<ExportFormat>("csv")
 
-  // The key discards the previous choice's download, error and retry.
+  // The key discards the previous choice's download and error.
   const footer = (
     <ExportDownload
       key={`${groupBy}.${format}`}

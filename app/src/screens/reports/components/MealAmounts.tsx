@@ -6,43 +6,28 @@ import { Text } from "components/display/Text"
 import { MealMark } from "components/reports/MealMark"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
+import { layout } from "styles/layout"
 import { spacing } from "styles/tokens"
 
-/** A column for each meal, with its quantity above its cost. */
+/** A line for each meal that was ordered, with its quantity and cost. */
 export function MealAmounts({
   byMeal,
 }: Pick<CostTotals, "byMeal">): ReactElement {
   return (
-    <View style={styles.columns}>
-      {MEALS.map((meal) => {
-        const { quantity, totalCents } = byMeal[meal]
-        return (
-          <View key={meal} style={styles.column}>
-            <View style={styles.quantity}>
-              <MealMark meal={meal} size={8} />
-              <Text variant="small" color="textSecondary">
-                {formatCount(quantity, meal)}
-              </Text>
-            </View>
-            <Text variant="caption" color={quantity > 0 ? "text" : "textMuted"}>
-              {formatCurrency(totalCents)}
-            </Text>
-          </View>
-        )
-      })}
+    <View style={styles.lines}>
+      {MEALS.filter((meal) => byMeal[meal].quantity > 0).map((meal) => (
+        <View key={meal} style={layout.row}>
+          <MealMark meal={meal} size={8} />
+          <Text variant="caption" style={layout.fill}>
+            {formatCount(byMeal[meal].quantity, meal)}
+          </Text>
+          <Text variant="caption">
+            {formatCurrency(byMeal[meal].totalCents)}
+          </Text>
+        </View>
+      ))}
     </View>
   )
 }
 
-const styles = StyleSheet.create({
-  columns: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    rowGap: spacing.xs,
-    marginVertical: spacing.xs,
-    marginRight: -spacing.sm,
-  },
-  // A column whose amount does not fit moves to the next line.
-  column: { flexGrow: 1, minWidth: "33.3%", paddingRight: spacing.sm },
-  quantity: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
-})
+const styles = StyleSheet.create({ lines: { marginVertical: spacing.xs } })

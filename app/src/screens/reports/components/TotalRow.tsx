@@ -5,6 +5,7 @@ import { AmountRow } from "components/display/AmountRow"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { joinDetails } from "utils/joinDetails"
+import { preventLineBreaks } from "utils/preventLineBreaks"
 
 export function TotalRow({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation()
@@ -13,7 +14,7 @@ export function TotalRow({ report }: { report: Report }): ReactElement {
       isTotal
       label={joinDetails(
         t("common.total"),
-        formatCount(report.orderCount, "order")
+        preventLineBreaks(formatCount(report.orderCount, "order"))
       )}
       value={formatCurrency(report.totalCents)}
     />

@@ -4,12 +4,12 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { EarlierOrdersNotice } from "../../components/EarlierOrdersNotice"
 import { MonthCostCard } from "../../components/MonthCostCard"
+import { OrderNotices } from "../../components/OrderNotices"
 import { StatusFigures } from "../../components/StatusFigures"
 import { styles } from "../../styles"
 import { CostShares } from "./CostShares"
-import { TodayNotices } from "./TodayNotices"
+import { TeamsNotice } from "./TeamsNotice"
 
 export function DashboardSummary({
   dashboard,
@@ -43,11 +43,9 @@ export function DashboardSummary({
         )}
       </MonthCostCard>
       <StatusFigures date={date} totals={dashboard} />
-      <TodayNotices dashboard={dashboard} />
-      <EarlierOrdersNotice
-        date={date}
-        orderCount={dashboard.earlierUnfinishedOrderCount}
-      />
+      <OrderNotices date={date} totals={dashboard}>
+        <TeamsNotice dashboard={dashboard} />
+      </OrderNotices>
     </View>
   )
 }

@@ -11,6 +11,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import { memo, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { joinDetails } from "utils/joinDetails"
+import { truncateName } from "utils/truncateName"
 
 import { listTeamsMissingOrder } from "../../listTeamsMissingOrder"
 
@@ -29,7 +30,7 @@ export const FrontRow = memo(function FrontRow({
     <ListRow
       title={front.name}
       subtitle={joinDetails(
-        hasSeveralCompanies && front.companyName,
+        hasSeveralCompanies && truncateName(front.companyName),
         peopleCount > 0
           ? formatCount(peopleCount, "person")
           : t("dashboard.front.noOrders")

@@ -1,17 +1,14 @@
 import type { DashboardFront } from "@matula/domain/dashboard/schemas"
-import { Notice } from "components/feedback/Notice"
-import { Skeleton } from "components/feedback/Skeleton"
+import { SectionContent } from "components/feedback/SectionContent"
 import { List } from "components/lists/List"
 import { OrderRow } from "components/orders/OrderRow"
 import { useOpenReport } from "hooks/useOpenReport"
 import type { ReactElement } from "react"
-import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useListOrdersInfiniteQuery } from "services/api/orders"
 
-import { EarlierOrdersNotice } from "../../components/EarlierOrdersNotice"
 import { MonthCostCard } from "../../components/MonthCostCard"
-import { OverdueNotice } from "../../components/OverdueNotice"
+import { OrderNotices } from "../../components/OrderNotices"
 import { StatusFigures } from "../../components/StatusFigures"
 import { styles } from "../../styles"
 import { FrontTeams } from "./FrontTeams"
@@ -28,16 +25,14 @@ export function FrontContent({
   date,
   onRefresh,
 }: FrontContentProps): ReactElement {
-  const { t } = useTranslation()
   const openReport = useOpenReport()
   const frontId = [front.id]
-  const { currentData, isError, hasNextPage, fetchNextPage, refetch } =
-    useListOrdersInfiniteQuery({
-      companyId: [front.companyId],
-      frontId,
-      startDate: date,
-      endDate: date,
-    })
+  const query = useListOrdersInfiniteQuery({
+    companyId: [front.companyId],
+    frontId,
+    startDate: date,
+    endDate: date,
+  })
 
   const header = (
     <View style={[styles.header, styles.frontHeader]}>
@@ -47,43 +42,22 @@ export function FrontContent({
         onPress={() => openReport({ period: "thisMonth", frontId })}
       />
       <StatusFigures date={date} totals={front} frontId={frontId} />
-      <OverdueNotice
-        date={date}
-        orderCount={front.overdueOrderCount}
-        frontId={frontId}
-      />
+      <OrderNotices date={date} totals={front} frontId={frontId} />
     </View>
   )
-  const footer = (
-    <View style={styles.frontFooter}>
-      <EarlierOrdersNotice
-        date={date}
-        orderCount={front.earlierUnfinishedOrderCount}
-        frontId={frontId}
-      />
-      <FrontTeams teams={front.teams} />
-    </View>
-  )
-  const ordersFallback = isError ? (
-    <Notice
-      tone="neutral"
-      message={t("dashboard.front.ordersFailed")}
-      actions={[{ label: t("common.retry"), onPress: refetch }]}
-    />
-  ) : (
-    <Skeleton rowCount={2} />
-  )
-
   return (
     <List
-      data={currentData?.pages.flatMap((page) => page.items)}
+      data={query.currentData?.pages.flatMap((page) => page.items)}
       keyExtractor={(order) => order.id}
       renderItem={({ item }) => <OrderRow hidesFront order={item} />}
-      onRefresh={() => Promise.all([onRefresh(), refetch()])}
-      onEndReached={() => hasNextPage && fetchNextPage()}
+      onRefresh={() => Promise.all([onRefresh(), query.refetch()])}
+      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
       ListHeaderComponent={header}
-      ListEmptyComponent={currentData ? null : ordersFallback}
-      ListFooterComponent={footer}
+      ListEmptyComponent={
+        <SectionContent query={query}>{() => null}</SectionContent>
+      }
+      ListFooterComponent={<FrontTeams teams={front.teams} />}
+      ListFooterComponentStyle={styles.frontFooter}
     />
   )
 }

@@ -3,6 +3,7 @@ import type { MealHistory } from "@matula/domain/mealHistory/schemas"
 import type { Period } from "@matula/domain/time/calendar"
 import { screen } from "@testing-library/react-native"
 import { pressButton } from "testing/actions"
+import { getLastParams } from "testing/createFakeApi"
 import { openOrder } from "testing/openOrder"
 import { buildOrder, people } from "testing/records"
 
@@ -44,9 +45,7 @@ it("requests the whole previous month", async () => {
 
   await pressButton("Mês anterior")
 
-  expect(
-    api.history.findLast(({ url }) => url === HISTORY_PATH)?.params
-  ).toEqual({
+  expect(getLastParams(api, HISTORY_PATH)).toEqual({
     startDate: "2026-02-01",
     endDate: "2026-02-28",
   })

@@ -16,6 +16,7 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { joinDetails } from "utils/joinDetails"
+import { truncateName } from "utils/truncateName"
 
 import { styles } from "../styles"
 
@@ -48,7 +49,7 @@ export function MealHistoryRow({
       }
       title={formatMeals(entry)}
       subtitle={joinDetails(
-        entry.teamName,
+        truncateName(entry.teamName),
         t("orders.number", { orderNumber: entry.orderNumber })
       )}
       trailing={

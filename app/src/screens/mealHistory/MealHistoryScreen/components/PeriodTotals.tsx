@@ -5,12 +5,14 @@ import { AmountRow } from "components/display/AmountRow"
 import { Caption } from "components/display/Caption"
 import { Card } from "components/display/Card"
 import { Figures } from "components/display/Figures"
-import { Text } from "components/display/Text"
 import { listMealFigures } from "components/orders/QuantityFigures"
+import { TotalCost } from "components/reports/TotalCost"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { joinDetails } from "utils/joinDetails"
+import { preventLineBreaks } from "utils/preventLineBreaks"
+import { truncateName } from "utils/truncateName"
 
 import { styles } from "../styles"
 
@@ -26,7 +28,7 @@ export function PeriodTotals({ totals }: { totals: MealTotals }): ReactElement {
             formatCount(totals.orderCount, "order")
           )}
         </Caption>
-        <Text variant="figureLarge">{formatCurrency(totals.totalCents)}</Text>
+        <TotalCost cents={totals.totalCents} />
         {notPickedUpCents > 0 && (
           <Caption>
             {t("mealHistory.notPickedUp", {
@@ -47,8 +49,8 @@ export function PeriodTotals({ totals }: { totals: MealTotals }): ReactElement {
             <AmountRow
               key={team.teamId}
               label={joinDetails(
-                team.teamName,
-                formatCount(team.orderCount, "order")
+                truncateName(team.teamName),
+                preventLineBreaks(formatCount(team.orderCount, "order"))
               )}
               value={formatCurrency(team.totalCents)}
             />

@@ -1,19 +1,19 @@
 import type { Report } from "@matula/domain/reports/schemas"
-import { EmptyState } from "components/feedback/EmptyState"
+import { NoMatches } from "components/feedback/NoMatches"
 import { SearchField } from "components/forms/SearchField"
-import { Footer } from "components/layout/Footer"
-import { Toolbar } from "components/layout/Toolbar"
 import { PagedList } from "components/lists/PagedList"
+import { EmptyReport } from "components/reports/EmptyReport"
 import { useReportFilters } from "components/reports/useReportFilters"
 import { useServerSearch } from "hooks/useServerSearch"
-import SearchX from "lucide-react-native/icons/search-x"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
+import { StyleSheet, View } from "react-native"
 import { useListEmployeeCostsInfiniteQuery } from "services/api/reports"
+import { spacing } from "styles/tokens"
 
 import { toEmployeeItem } from "../../breakdownItems"
 import { BreakdownRow } from "../../components/BreakdownRow"
-import { TotalRow } from "../../components/TotalRow"
+import { TotalFooter } from "./TotalFooter"
 
 export function EmployeeCostList({
   report,
@@ -24,29 +24,29 @@ export function EmployeeCostList({
   const { filters } = useReportFilters()
   const { field, searchText } = useServerSearch()
   const query = useListEmployeeCostsInfiniteQuery({ ...filters, searchText })
+  const noMatches = (
+    <NoMatches
+      title={t("reports.breakdowns.noEmployeesTitle")}
+      message={t("reports.breakdowns.noEmployeesMessage")}
+    />
+  )
   return (
     <>
-      <Toolbar>
+      <View style={styles.search}>
         <SearchField placeholder={t("common.searchPeople")} {...field} />
-      </Toolbar>
+      </View>
       <PagedList
         query={query}
         renderItem={(employee) => (
           <BreakdownRow item={toEmployeeItem(employee)} />
         )}
-        emptyState={
-          <EmptyState
-            icon={SearchX}
-            title={t("reports.breakdowns.noEmployeesTitle")}
-            message={t("reports.breakdowns.noEmployeesMessage")}
-          />
-        }
+        emptyState={searchText ? noMatches : <EmptyReport />}
       />
-      {report && !searchText && (
-        <Footer>
-          <TotalRow report={report} />
-        </Footer>
-      )}
+      {report && !searchText && <TotalFooter report={report} />}
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+})

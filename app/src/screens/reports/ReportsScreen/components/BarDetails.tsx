@@ -12,6 +12,7 @@ import { Caption } from "components/display/Caption"
 import { Card } from "components/display/Card"
 import { Text } from "components/display/Text"
 import { useOpenReportOrders } from "components/reports/useOpenReportOrders"
+import upperFirst from "lodash/upperFirst"
 import ChevronLeft from "lucide-react-native/icons/chevron-left"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import type { ReactElement } from "react"
@@ -44,7 +45,7 @@ export function BarDetails({ bar, onMove }: BarDetailsProps): ReactElement {
         <View accessible aria-live="polite" style={layout.fill}>
           <Caption align="center">
             {startDate === endDate
-              ? formatDateWithWeekday(startDate)
+              ? upperFirst(formatDateWithWeekday(startDate))
               : formatPeriod(bar)}
           </Caption>
           <Text variant="heading" align="center">
