@@ -1,9 +1,13 @@
 import { criterionLabels } from "@matula/domain/ratings/criteria"
+import type { PickedPhoto } from "platform/Photos"
 
 import { pressButton, pressControl } from "./actions"
 import { createFakeApi } from "./createFakeApi"
+import { buildPickedPhoto } from "./createFakePhotos"
+import type { FakeServices } from "./createFakeServices"
 import { buildPhoto, buildRating } from "./ratingRecords"
 import { buildOrder, buildPage, ids } from "./records"
+import { renderApp } from "./renderApp"
 
 export const RATING_PATH = `/orders/${ids.order}/rating`
 
@@ -36,4 +40,29 @@ export async function answerAllCriteria() {
   for (const label of Object.values(criterionLabels)) {
     await pressControl("radio", `${label}: Conforme`)
   }
+}
+
+export async function renderRatingForm(services?: FakeServices) {
+  const app = await renderApp({
+    role: "supervisor",
+    api: createRatingApi(),
+    services,
+  })
+  await openRatingForm()
+  return app
+}
+
+export async function pickPhotos(
+  services: FakeServices,
+  photos: PickedPhoto[]
+) {
+  jest.mocked(services.photos.pickFromGallery).mockResolvedValueOnce(photos)
+  await pressButton("Galeria")
+}
+
+/** The files are named 1.jpg, 2.jpg and so on. */
+export function buildPickedPhotos(count: number) {
+  return Array.from({ length: count }, (_, index) =>
+    buildPickedPhoto(`${index + 1}.jpg`)
+  )
 }

@@ -13,6 +13,7 @@ import { StyleSheet, View } from "react-native"
 import { layout } from "styles/layout"
 import type { Tone } from "styles/tokens"
 import { joinDetails } from "utils/joinDetails"
+import { truncateName } from "utils/truncateName"
 
 const MIN_SUCCESS_PERCENT = 90
 const MIN_WARNING_PERCENT = 75
@@ -74,22 +75,26 @@ export function ComplianceChart({
   return (
     <View style={layout.tightStack}>
       <View>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </Text>
         <Caption>
-          {joinDetails(subtitle, t("ratings.count", { count: ratingCount }))}
+          {joinDetails(
+            subtitle && truncateName(subtitle),
+            t("ratings.count", { count: ratingCount })
+          )}
         </Caption>
       </View>
-      {ratingCount > 0 &&
-        CRITERION_CODES.map((code) => (
-          <ComplianceBar
-            key={code}
-            label={criterionLabels[code]}
-            percent={calculateCompliancePercent(
-              compliantCounts[code],
-              ratingCount
-            )}
-          />
-        ))}
+      {CRITERION_CODES.map((code) => (
+        <ComplianceBar
+          key={code}
+          label={criterionLabels[code]}
+          percent={calculateCompliancePercent(
+            compliantCounts[code],
+            ratingCount
+          )}
+        />
+      ))}
     </View>
   )
 }

@@ -14,6 +14,7 @@ import { StyleSheet, View } from "react-native"
 import { layout } from "styles/layout"
 import { sizes } from "styles/tokens"
 import { joinDetails } from "utils/joinDetails"
+import { truncateName } from "utils/truncateName"
 
 /** Names a rating's order, and opens it. */
 export function RatedOrderHeading({
@@ -38,11 +39,16 @@ export function RatedOrderHeading({
         </Text>
         <Caption>
           {joinDetails(
-            isRestaurant ? order.companyName : order.supplierName,
+            truncateName(isRestaurant ? order.companyName : order.supplierName),
             orderTypeLabels[order.type]
           )}
         </Caption>
-        <Caption>{joinDetails(order.frontName, order.teamName)}</Caption>
+        <Caption>
+          {joinDetails(
+            truncateName(order.frontName),
+            truncateName(order.teamName)
+          )}
+        </Caption>
       </View>
       <Icon icon={ChevronRight} color="textSecondary" size={20} />
     </Touchable>

@@ -11,6 +11,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { layout } from "styles/layout"
 import { joinDetails } from "utils/joinDetails"
+import { truncateName } from "utils/truncateName"
 
 import { CriterionResults } from "./CriterionResults"
 import { RatingPhotos } from "./RatingPhotos"
@@ -55,7 +56,10 @@ export function RatingCard({
       )}
       {rating.photos.length > 0 && <RatingPhotos rating={rating} />}
       <Caption>
-        {joinDetails(rating.userName, formatDateTime(rating.createdAt))}
+        {joinDetails(
+          truncateName(rating.userName),
+          formatDateTime(rating.createdAt)
+        )}
       </Caption>
     </Card>
   )

@@ -53,14 +53,16 @@ export function RatingFeed({
         newRatings={newRatings}
         header={
           <SectionContent query={complianceQuery}>
-            {(compliance) => (
-              <Card>
-                <ComplianceChart
-                  title={complianceTitle}
-                  compliance={compliance}
-                />
-              </Card>
-            )}
+            {(compliance) =>
+              compliance.ratingCount > 0 && (
+                <Card>
+                  <ComplianceChart
+                    title={complianceTitle}
+                    compliance={compliance}
+                  />
+                </Card>
+              )
+            }
           </SectionContent>
         }
       />

@@ -5,7 +5,6 @@ export const ratings = {
   nonCompliant: "Não conforme",
   rate: "Avaliar refeição",
   resume: "Continuar avaliação",
-  count_zero: "Nenhuma avaliação",
   count_one: "1 avaliação",
   count_other: "{{count, number}} avaliações",
   lists: {
@@ -66,6 +65,8 @@ export const ratings = {
       "Avaliação não enviada: 1 foto falhou. O rascunho continua guardado.",
     unsentPhotos_other:
       "Avaliação não enviada: {{count}} fotos falharam. O rascunho continua guardado.",
+    offline:
+      "Sem conexão. A avaliação continua guardada: envie quando o sinal voltar.",
     unconfirmed:
       "Não foi possível confirmar o envio. A avaliação continua guardada neste aparelho.",
   },
@@ -110,8 +111,8 @@ export const ratings = {
     next: "Próxima foto",
     zoomIn: "Ampliar",
     zoomOut: "Reduzir",
-    openFailed:
-      "Não foi possível abrir a foto. Confira o endereço e a conexão, e recarregue a página.",
+    openFailedTitle: "Não foi possível abrir a foto",
+    openFailed: "Confira o endereço e a conexão, e recarregue a página.",
     loadFailed: "Não foi possível carregar a foto.",
   },
 } as const

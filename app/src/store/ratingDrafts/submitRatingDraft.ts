@@ -16,6 +16,8 @@ export type RatingOutcome =
   | { kind: "sent" | "alreadyRated" }
   /** An upload failed or a field is invalid; the form shows which. */
   | { kind: "incomplete" }
+  /** The device has no network, so no request was made. */
+  | { kind: "offline" }
   | { kind: "failed"; error: unknown }
 
 /** Returns undefined while an answer is missing or a text is too long. */
@@ -72,7 +74,10 @@ function attemptSubmission(orderId: string): AppThunk<Promise<RatingOutcome>> {
 export function submitRatingDraft(
   orderId: string
 ): AppThunk<Promise<RatingOutcome>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
+    if (!getState().connection.hasNetwork) {
+      return { kind: "offline" }
+    }
     const outcome = await dispatch(attemptSubmission(orderId))
     // The uploads of an old draft have expired, but the device has the photos.
     if (

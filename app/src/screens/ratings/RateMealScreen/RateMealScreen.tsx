@@ -8,6 +8,7 @@ import { useGetOrderQuery } from "services/api/orders"
 import { useAppSelector } from "store/hooks"
 import { selectRatingDraft } from "store/ratingDrafts/slice"
 import { joinDetails } from "utils/joinDetails"
+import { preventLineBreaks } from "utils/preventLineBreaks"
 
 import { useUnratedOrders } from "../useUnratedOrders"
 import { RatingForm } from "./components/RatingForm"
@@ -36,7 +37,9 @@ export function RateMealScreen({
         joinDetails(
           t("orders.detailTitle", { orderNumber: loadedOrder.orderNumber }),
           !loadedOrder.hasRating &&
-            t("ratings.form.progress", { answerCount, total })
+            preventLineBreaks(
+              t("ratings.form.progress", { answerCount, total })
+            )
         )
       }
     >

@@ -16,7 +16,6 @@ export const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.lg,
   },
-  photoSource: { flexGrow: 1 },
   tileOverlay: {
     position: "absolute",
     inset: 0,

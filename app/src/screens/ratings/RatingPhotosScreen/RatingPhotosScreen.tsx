@@ -1,8 +1,8 @@
 import type { StaticScreenProps } from "@react-navigation/native"
-import { Notice } from "components/feedback/Notice"
+import { EmptyState } from "components/feedback/EmptyState"
 import { QueryContent } from "components/feedback/QueryContent"
-import { ScrollBody } from "components/layout/ScrollBody"
 import { StackScreen } from "components/layout/StackScreen"
+import ImageOff from "lucide-react-native/icons/image-off"
 import { lazy, type ReactElement, Suspense } from "react"
 import { ErrorBoundary } from "react-error-boundary"
 import { useTranslation } from "react-i18next"
@@ -31,9 +31,12 @@ export function RatingPhotosScreen({
     <StackScreen title={t("ratings.viewer.title")}>
       <QueryContent query={query}>
         {() => (
-          <ScrollBody>
-            <Notice tone="error" message={t("ratings.viewer.openFailed")} />
-          </ScrollBody>
+          <EmptyState
+            icon={ImageOff}
+            tone="neutral"
+            title={t("ratings.viewer.openFailedTitle")}
+            message={t("ratings.viewer.openFailed")}
+          />
         )}
       </QueryContent>
     </StackScreen>

@@ -13,9 +13,8 @@ import {
 } from "react-native-vision-camera"
 import { pressButton } from "testing/actions"
 import { createFakeServices } from "testing/createFakeServices"
-import { createRatingApi, openRatingForm } from "testing/ratingActions"
+import { renderRatingForm } from "testing/ratingActions"
 import { ids } from "testing/records"
-import { renderApp } from "testing/renderApp"
 
 const mockCapturePhotoToFile = jest.fn()
 const mockGetDefaultCamera = jest.fn()
@@ -71,12 +70,7 @@ beforeEach(() => {
 })
 
 async function renderForm() {
-  await renderApp({
-    role: "supervisor",
-    api: createRatingApi(),
-    services: { ...createFakeServices(), photos },
-  })
-  await openRatingForm()
+  await renderRatingForm({ ...createFakeServices(), photos })
 }
 
 async function renderCamera() {

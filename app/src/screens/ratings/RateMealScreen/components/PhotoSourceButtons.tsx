@@ -1,17 +1,16 @@
 import { useNavigation } from "@react-navigation/native"
 import { Button } from "components/controls/Button"
 import { Notice } from "components/feedback/Notice"
+import { ButtonPair } from "components/layout/ButtonPair"
 import { useRuntime } from "hooks/useRuntime"
 import Camera from "lucide-react-native/icons/camera"
 import Images from "lucide-react-native/icons/images"
 import type { CameraAccess } from "platform/Photos"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { Keyboard, Linking, View } from "react-native"
-import { layout } from "styles/layout"
+import { Keyboard, Linking } from "react-native"
 
 import type { PhotoSelection } from "../../usePhotoSelection"
-import { styles } from "../styles"
 
 type PhotoSourceButtonsProps = {
   orderId: string
@@ -69,25 +68,21 @@ export function PhotoSourceButtons({
           actions={[galleryAction]}
         />
       )}
-      <View style={layout.wrappingRow}>
-        <View style={styles.photoSource}>
-          <Button
-            variant="secondary"
-            icon={Camera}
-            label={t("ratings.photos.camera")}
-            isDisabled={isDisabled}
-            onPress={openCamera}
-          />
-        </View>
-        <View style={styles.photoSource}>
-          <Button
-            {...galleryAction}
-            variant="secondary"
-            icon={Images}
-            label={t("ratings.photos.gallery")}
-          />
-        </View>
-      </View>
+      <ButtonPair>
+        <Button
+          variant="secondary"
+          icon={Camera}
+          label={t("ratings.photos.camera")}
+          isDisabled={isDisabled}
+          onPress={openCamera}
+        />
+        <Button
+          {...galleryAction}
+          variant="secondary"
+          icon={Images}
+          label={t("ratings.photos.gallery")}
+        />
+      </ButtonPair>
     </>
   )
 }

@@ -43,6 +43,9 @@ export function SubmitFooter({
     if (lastOutcome?.kind === "incomplete" && unsentCount > 0) {
       return t("ratings.form.unsentPhotos", { count: unsentCount })
     }
+    if (lastOutcome?.kind === "offline") {
+      return t("ratings.form.offline")
+    }
     if (lastOutcome?.kind !== "failed") {
       return null
     }

@@ -1,15 +1,16 @@
 import { formatCount } from "@matula/domain/format/counts"
-import { orderTypeLabels } from "@matula/domain/format/labels"
 import type { OrderSummary } from "@matula/domain/orders/schemas"
 import { useNavigation } from "@react-navigation/native"
 import { Tag } from "components/display/Tag"
 import { ListRow } from "components/lists/ListRow"
+import { formatOrderTitle } from "components/orders/formatOrderTitle"
 import Pencil from "lucide-react-native/icons/pencil"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useAppSelector } from "store/hooks"
 import { selectHasRatingDraft } from "store/ratingDrafts/slice"
 import { joinDetails } from "utils/joinDetails"
+import { truncateName } from "utils/truncateName"
 
 export function UnratedOrderRow({
   order,
@@ -23,13 +24,9 @@ export function UnratedOrderRow({
   )
   return (
     <ListRow
-      title={joinDetails(
-        order.teamName,
-        orderTypeLabels[order.type],
-        t("orders.number", { orderNumber: order.orderNumber })
-      )}
+      title={formatOrderTitle(order)}
       subtitle={joinDetails(
-        order.supplierName,
+        truncateName(order.supplierName),
         formatCount(order.people.length, "person")
       )}
       onPress={() => navigation.navigate("RateMeal", { orderId: order.id })}
