@@ -9,7 +9,7 @@ type RefusedPerson = { employeeId: string; fullName: string }
 
 export type DuplicatePerson = RefusedPerson & { conflictingOrderNumber: number }
 
-/** One sentence for each conflicting order. */
+/** One sentence for each conflicting order. The cause precedes a list of names. */
 function describeDuplicates(people: DuplicatePerson[]): string {
   const orderNumbers = new Set(
     people.map((person) => person.conflictingOrderNumber)
@@ -19,8 +19,9 @@ function describeDuplicates(people: DuplicatePerson[]): string {
       const names = people
         .filter((person) => person.conflictingOrderNumber === orderNumber)
         .map((person) => person.fullName)
-      const verb = names.length === 1 ? "está" : "estão"
-      return `${formatList(names)} já ${verb} no pedido nº\u00a0${orderNumber}.`
+      return names.length === 1
+        ? `${formatList(names)} já está no pedido nº\u00a0${orderNumber}.`
+        : `Já estão no pedido nº\u00a0${orderNumber}: ${formatList(names)}.`
     })
     .join(" ")
 }

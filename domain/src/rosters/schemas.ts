@@ -19,7 +19,10 @@ export const rosterSchema = z.object({
   suppliers: z.array(
     supplierSchema.pick({ id: true, name: true, pricesCents: true })
   ),
-  /** The team's latest order of each type, without cancelled orders. */
+  /**
+   * For each type, the team's orders of its last day up to today and of later
+   * days. Latest first, without cancelled orders.
+   */
   lastOrders: z.array(
     z.object({
       type: z.enum(ORDER_TYPES),

@@ -11,12 +11,12 @@ import { listReservations } from "./listReservations"
 
 export function registerRosterRoutes(
   api: ApiServer,
-  { db }: ServerContext
+  { db, clock }: ServerContext
 ): void {
   api.get(
     "/teams/:id/roster",
     { schema: { params: idParamsSchema, response: { 200: rosterSchema } } },
-    ({ scope, params }) => getRoster(db, scope, params.id)
+    ({ scope, params }) => getRoster(db, scope, params.id, clock.now())
   )
 
   api.get(

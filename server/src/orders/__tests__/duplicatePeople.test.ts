@@ -23,7 +23,7 @@ it("returns 409 naming every duplicate person and their order", async () => {
 
   expect(response.statusCode).toBe(409)
   expect(response.json().message).toBe(
-    "Adriana Conceição Lima já está no pedido nº\u00a01. Antônio Carlos Souza e Cícero Alves Pereira já estão no pedido nº\u00a02."
+    "Adriana Conceição Lima já está no pedido nº\u00a01. Já estão no pedido nº\u00a02: Antônio Carlos Souza e Cícero Alves Pereira."
   )
 })
 

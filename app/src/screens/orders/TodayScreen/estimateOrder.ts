@@ -1,12 +1,13 @@
 import { resolvePrices } from "@matula/domain/orders/cost"
-import type { OrderType } from "@matula/domain/orders/enums"
 import {
   calculateOrderQuantities,
   type OrderQuantities,
 } from "@matula/domain/orders/quantities"
 import type { Roster } from "@matula/domain/rosters/schemas"
 import type { MealPrices } from "@matula/domain/settings/schemas"
-import type { Draft } from "store/drafts/slice"
+import type { DraftContent, DraftKey } from "store/drafts/slice"
+
+import { listLastDayOrders } from "./lastOrders"
 
 type OrderEstimate = {
   quantities: OrderQuantities
@@ -19,20 +20,18 @@ type OrderEstimate = {
 /** The live summary. The server repeats it with the same domain functions. */
 export function estimateOrder(
   { settings, suppliers, lastOrders }: Roster,
-  type: OrderType,
-  draft: Draft | undefined
+  draft: DraftKey & DraftContent
 ): OrderEstimate {
   const supplierId =
-    draft?.supplierId ??
-    lastOrders.find((order) => order.type === type)?.supplierId
+    draft.supplierId ?? listLastDayOrders(lastOrders, draft)[0]?.supplierId
   const supplier =
     suppliers.length === 1
       ? suppliers[0]
       : suppliers.find(({ id }) => id === supplierId)
   return {
     quantities: calculateOrderQuantities(
-      draft?.people.length ?? 0,
-      type,
+      draft.people.length,
+      draft.type,
       settings
     ),
     supplier,

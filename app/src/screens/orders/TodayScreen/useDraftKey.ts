@@ -5,7 +5,7 @@ import { useRuntime } from "hooks/useRuntime"
 import { useMemo, useState } from "react"
 import { type DraftKey, selectDraftPeople } from "store/drafts/slice"
 
-import { findUsualType } from "./findUsualType"
+import { findUsualType } from "./lastOrders"
 
 /** Opens on the type that has a draft, or else on the team's usual type. */
 export function useDraftKey(

@@ -167,6 +167,24 @@ it("repeats the last order's people who are not locked", async () => {
   )
 })
 
+it("repeats all orders of the last day, and none scheduled for later", async () => {
+  const api = createFakeApi()
+  const lastOrders = [
+    buildLastOrder({
+      serviceDate: "2027-01-20",
+      employeeIds: [people.jose.id],
+    }),
+    buildLastOrder({ employeeIds: [people.joao.id] }),
+    buildLastOrder({ employeeIds: [people.adriana.id, people.antonio.id] }),
+  ]
+  api.onGet(ROSTER_PATH).reply(200, buildRoster({ lastOrders }))
+  await renderApp({ role: "supervisor", api })
+
+  await pressButton("Repetir último")
+
+  expect(screen.getByText("3 de 4 presentes")).toBeOnTheScreen()
+})
+
 it("warns by name about the same meal through another type", async () => {
   await renderApp({ role: "supervisor", api: createApiWithReservation() })
   await pressControl("radio", "Escritório")

@@ -119,9 +119,7 @@ export function OrderBuilder({
           people={people}
           visiblePeople={visibleCandidates.map(({ person }) => person)}
           conflictsByEmployeeId={conflictsByEmployeeId}
-          lastOrder={roster.lastOrders.find(
-            ({ type }) => type === draftKey.type
-          )}
+          lastOrders={roster.lastOrders}
         />
       )}
     </>

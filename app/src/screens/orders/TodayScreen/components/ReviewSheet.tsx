@@ -43,11 +43,7 @@ export function ReviewSheet({
   const [failure, setFailure] = useState<SubmitFailure | null>(null)
   const [isTimeValid, setIsTimeValid] = useState(true)
   const { sendDraft, isSending } = useDraftSubmission(onSent, setFailure)
-  const { quantities, supplier, pricesCents } = estimateOrder(
-    roster,
-    draft.type,
-    draft
-  )
+  const { quantities, supplier, pricesCents } = estimateOrder(roster, draft)
 
   function sendOrder(): Promise<void> {
     setFailure(null)

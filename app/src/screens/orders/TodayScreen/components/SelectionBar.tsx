@@ -14,13 +14,15 @@ import {
 import { useAppDispatch, useAppSelector } from "store/hooks"
 import { layout } from "styles/layout"
 
+import { listLastDayOrders } from "../lastOrders"
+
 type SelectionBarProps = {
   draftKey: DraftKey
   people: DraftPerson[]
   /** Those of `people` who match the search. */
   visiblePeople: DraftPerson[]
   conflictsByEmployeeId: Map<string, Reservation>
-  lastOrder: Roster["lastOrders"][number] | undefined
+  lastOrders: Roster["lastOrders"]
 }
 
 /** "Marcar todos" and "Repetir último". Both skip people who are locked. */
@@ -29,7 +31,7 @@ export function SelectionBar({
   people,
   visiblePeople,
   conflictsByEmployeeId,
-  lastOrder,
+  lastOrders,
 }: SelectionBarProps): ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
@@ -48,6 +50,14 @@ export function SelectionBar({
     (person) => !isSelected(person) && isAvailable(person)
   )
   const hasSelection = visiblePeople.some(isSelected)
+  const lastDayIds = new Set(
+    listLastDayOrders(lastOrders, draftKey).flatMap(
+      (order) => order.employeeIds
+    )
+  )
+  const repeatablePeople = people.filter(
+    (person) => lastDayIds.has(person.id) && isAvailable(person)
+  )
 
   function toggleVisiblePeople(): void {
     if (addablePeople.length > 0) {
@@ -62,12 +72,8 @@ export function SelectionBar({
     }
   }
 
-  function repeatLastOrder(): void {
-    const lastIds = new Set(lastOrder?.employeeIds)
-    const lastPeople = people.filter(
-      (person) => lastIds.has(person.id) && isAvailable(person)
-    )
-    dispatch(updateDraft(draftKey, { people: lastPeople }))
+  function repeatLastDay(): void {
+    dispatch(updateDraft(draftKey, { people: repeatablePeople }))
   }
 
   return (
@@ -87,11 +93,11 @@ export function SelectionBar({
           onPress={toggleVisiblePeople}
         />
       </View>
-      {lastOrder?.employeeIds.some((id) => !conflictsByEmployeeId.has(id)) && (
+      {repeatablePeople.length > 0 && (
         <TextButton
           icon={RotateCcwClock}
           label={t("today.repeatLast")}
-          onPress={repeatLastOrder}
+          onPress={repeatLastDay}
         />
       )}
     </View>

@@ -8,7 +8,11 @@ import { QuantityFigures } from "components/orders/QuantityFigures"
 import { useIsKeyboardVisible } from "hooks/useIsKeyboardVisible"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { type DraftKey, selectDraft } from "store/drafts/slice"
+import {
+  type DraftKey,
+  EMPTY_DRAFT_CONTENT,
+  selectDraft,
+} from "store/drafts/slice"
 import { useAppSelector } from "store/hooks"
 
 import { estimateOrder } from "../estimateOrder"
@@ -26,13 +30,11 @@ export function SummaryFooter({
 }: SummaryFooterProps): ReactElement {
   const { t } = useTranslation()
   const isKeyboardVisible = useIsKeyboardVisible()
-  const draft = useAppSelector((state) => selectDraft(state, draftKey))
-  const personCount = draft?.people.length ?? 0
-  const { quantities, pricesCents } = estimateOrder(
-    roster,
-    draftKey.type,
-    draft
-  )
+  const draft = useAppSelector((state) => selectDraft(state, draftKey)) ?? {
+    ...draftKey,
+    ...EMPTY_DRAFT_CONTENT,
+  }
+  const { quantities, pricesCents } = estimateOrder(roster, draft)
 
   function renderAction(): ReactElement {
     if (!pricesCents) {
@@ -41,7 +43,7 @@ export function SummaryFooter({
     if (roster.suppliers.length === 0) {
       return <Notice message={t("today.noSupplier")} />
     }
-    if (personCount === 0) {
+    if (draft.people.length === 0) {
       return (
         <Button isDisabled label={t("today.selectPeople")} onPress={onReview} />
       )
