@@ -7,9 +7,10 @@ export function normalizeText(text: string): string {
     .trim()
 }
 
-/** Keeps line breaks. PostgreSQL rejects NUL and unpaired surrogates. */
+/** Keeps line breaks, as LF. PostgreSQL rejects NUL and unpaired surrogates. */
 export function normalizeMultilineText(text: string): string {
   return text
+    .replace(/\r\n?|[\v\f\u0085]/g, "\n")
     .replace(/(?![\n\t])[\p{Cc}\p{Cs}]/gu, "")
     .normalize("NFC")
     .trim()

@@ -8,8 +8,11 @@ export function toSearchKey(text: string): string {
     .toLowerCase()
 }
 
+/** An apostrophe also separates terms, since "D'Ávila" is typed in several ways. */
 export function splitSearchTerms(searchText: string): string[] {
-  return toSearchKey(searchText).split(" ").filter(Boolean)
+  return toSearchKey(searchText)
+    .split(/[ '‘’´`]/)
+    .filter(Boolean)
 }
 
 /** Every term must occur, in any order: "ramos joao" finds João Ramos. */

@@ -18,3 +18,12 @@ it("keeps line breaks and emoji in multiline text", () => {
     "Sem carne\nObrigado 👍"
   )
 })
+
+it.each(["\r", "\v", "\f", "\u0085"])(
+  "keeps %j as a line break",
+  (separator) => {
+    expect(normalizeMultilineText(`Sem carne${separator}Obrigado`)).toBe(
+      "Sem carne\nObrigado"
+    )
+  }
+)

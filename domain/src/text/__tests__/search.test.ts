@@ -18,3 +18,14 @@ it("does not match when one term is absent", () => {
 
   expect(matchesSearchTerms(searchKey, searchTerms)).toBe(false)
 })
+
+it.each([
+  ["D'Ávila", "d’avila"],
+  ["D’Ávila", "d'avila"],
+  ["Sant´Ana", "sant'ana"],
+  ["Sant'Ana", "sant`ana"],
+])("matches %s with the other apostrophe in %s", (name, searchText) => {
+  const searchTerms = splitSearchTerms(searchText)
+
+  expect(matchesSearchTerms(toSearchKey(name), searchTerms)).toBe(true)
+})
