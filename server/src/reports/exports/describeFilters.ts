@@ -4,11 +4,13 @@ import type { ReportQuery } from "@matula/domain/reports/schemas"
 
 import {
   matchFrontsInScope,
+  matchOrdersInScope,
   matchTeamsInScope,
 } from "../../access/scopeConditions"
 import { matchAny } from "../../database/conditions"
 import type { Database } from "../../database/createDatabase"
 import type { PdfHeader } from "../../pdf/createHeader"
+import { selectSuppliers } from "../../suppliers/selectSuppliers"
 import { coversAllFronts } from "../reportScope"
 
 const MAX_LISTED_NAMES = 12
@@ -21,6 +23,30 @@ function formatNames(records: { name: string }[]): string {
   return formatList(names) || "Fora do seu acesso"
 }
 
+/** A supplier is in scope when it serves a front in scope, or has its orders. */
+function listSupplierNames(
+  db: Database,
+  memberships: SessionMembership[],
+  supplierIds: string[]
+): Promise<{ name: string }[]> {
+  const servingIds = selectSuppliers(db, memberships)
+    .clearSelect()
+    .select("suppliers.id")
+  const orders = db.selectFrom("orders").where(matchOrdersInScope(memberships))
+  return db
+    .selectFrom("suppliers")
+    .select("name")
+    .where(matchAny("suppliers.id", supplierIds))
+    .where((eb) =>
+      eb.or([
+        eb("suppliers.id", "in", servingIds),
+        eb.exists(orders.where("supplierId", "=", eb.ref("suppliers.id"))),
+      ])
+    )
+    .orderBy("searchKey")
+    .execute()
+}
+
 /** Names the query's filters. A record outside `memberships` stays unnamed. */
 export async function describeFilters(
   db: Database,
@@ -28,7 +54,6 @@ export async function describeFilters(
   query: ReportQuery
 ): Promise<PdfHeader["details"]> {
   const { frontId, teamId, supplierId } = query
-  const companyIds = memberships.map((membership) => membership.companyId)
   const fronts = db
     .selectFrom("fronts")
     .select("name")
@@ -40,14 +65,6 @@ export async function describeFilters(
     .select("name")
     .where(matchTeamsInScope(memberships))
     .where(matchAny("teams.id", teamId))
-    .orderBy("searchKey")
-  const suppliers = db
-    .selectFrom("suppliers")
-    .innerJoin("supplierCompanies", "supplierId", "suppliers.id")
-    .select("name")
-    .where(matchAny("supplierCompanies.companyId", companyIds))
-    .where(matchAny("suppliers.id", supplierId))
-    .groupBy("suppliers.id")
     .orderBy("searchKey")
 
   return [
@@ -64,7 +81,9 @@ export async function describeFilters(
     },
     {
       label: "Restaurantes",
-      value: supplierId ? formatNames(await suppliers.execute()) : "Todos",
+      value: supplierId
+        ? formatNames(await listSupplierNames(db, memberships, supplierId))
+        : "Todos",
     },
   ]
 }
