@@ -10,10 +10,12 @@ export const authErrors = {
     401,
     () => "Código incorreto ou expirado. Confira o e-mail ou peça outro."
   ),
-  too_many_codes: defineError<{ codeCount: number }>(
+  too_many_codes: defineError<{ codeCount: number; hasValidCode: boolean }>(
     429,
-    ({ codeCount }) =>
-      `Já enviamos ${codeCount} códigos. Use um deles ou aguarde ${CODE_LIFETIME_MINUTES} minutos para pedir outro.`
+    ({ codeCount, hasValidCode }) =>
+      hasValidCode
+        ? `Já enviamos ${codeCount} códigos. Use um deles ou aguarde ${CODE_LIFETIME_MINUTES} minutos para pedir outro.`
+        : `Os códigos enviados deixaram de valer após várias tentativas incorretas. Aguarde ${CODE_LIFETIME_MINUTES} minutos para pedir outro.`
   ),
   sign_in_blocked: defineError<{ failureCount: number }>(
     429,

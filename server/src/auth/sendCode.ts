@@ -38,12 +38,17 @@ function storeCode(
 
     const unexpiredCodes = await transaction
       .selectFrom("signInCodes")
-      .select("id")
+      .select("isInvalidated")
       .where("userId", "=", userId)
       .where("expiresAt", ">", now)
       .execute()
     if (unexpiredCodes.length >= MAX_UNEXPIRED_CODES) {
-      throw new ApiError("too_many_codes", { codeCount: unexpiredCodes.length })
+      throw new ApiError("too_many_codes", {
+        codeCount: unexpiredCodes.length,
+        hasValidCode: unexpiredCodes.some(
+          ({ isInvalidated }) => !isInvalidated
+        ),
+      })
     }
 
     return transaction

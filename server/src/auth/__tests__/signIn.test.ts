@@ -11,18 +11,24 @@ async function requestCode(email: string) {
   return String(mailer.messages.at(-1)?.text.match(/\d{6}/))
 }
 
+function requestThreeCodes(email: string) {
+  return Promise.all(Array.from({ length: 3 }, () => requestCode(email)))
+}
+
 function verifyCode(email: string, code: string) {
   return client.post("/auth/verify", { email, code })
 }
 
-function sendWrongCodes(
-  email: string,
-  rightCode: string,
-  attemptCount: number
-) {
-  const wrongCode = rightCode === "000000" ? "111111" : "000000"
+function sendWrongCodes(email: string, attemptCount: number) {
+  const sentText = mailer.messages.map(({ text }) => text).join()
+  let wrongCode = 100_000
+  while (sentText.includes(String(wrongCode))) {
+    wrongCode += 1
+  }
   return Promise.all(
-    Array.from({ length: attemptCount }, () => verifyCode(email, wrongCode))
+    Array.from({ length: attemptCount }, () =>
+      verifyCode(email, String(wrongCode))
+    )
   )
 }
 
@@ -51,11 +57,7 @@ describe("POST /auth/code", () => {
 
   it("returns 429 for the fourth code in 10 minutes", async () => {
     const { email } = (await createTestCompany()).supervisor
-    await Promise.all([
-      requestCode(email),
-      requestCode(email),
-      requestCode(email),
-    ])
+    await requestThreeCodes(email)
 
     const response = await client.post("/auth/code", { email })
 
@@ -63,14 +65,26 @@ describe("POST /auth/code", () => {
     expect(response.json().code).toBe("too_many_codes")
   })
 
+  it.each([
+    [4, "Já enviamos 3 códigos. Use um deles"],
+    [5, "Os códigos enviados deixaram de valer"],
+  ])(
+    "explains the code limit after %i wrong attempts",
+    async (attemptCount, expectedText) => {
+      const { email } = (await createTestCompany()).supervisor
+      await requestThreeCodes(email)
+      await sendWrongCodes(email, attemptCount)
+
+      const response = await client.post("/auth/code", { email })
+
+      expect(response.json().message).toContain(expectedText)
+    }
+  )
+
   it("does not count a code whose e-mail failed", async () => {
     const { email } = (await createTestCompany()).supervisor
     mailer.isAvailable = false
-    await Promise.all([
-      requestCode(email),
-      requestCode(email),
-      requestCode(email),
-    ])
+    await requestThreeCodes(email)
     mailer.isAvailable = true
 
     const response = await client.post("/auth/code", { email })
@@ -155,7 +169,7 @@ describe("POST /auth/verify", () => {
     async (expectedStatus, attemptCount) => {
       const { email } = (await createTestCompany()).supervisor
       const code = await requestCode(email)
-      await sendWrongCodes(email, code, attemptCount)
+      await sendWrongCodes(email, attemptCount)
 
       expect((await verifyCode(email, code)).statusCode).toBe(expectedStatus)
     }
@@ -163,8 +177,9 @@ describe("POST /auth/verify", () => {
 
   it("checks only 5 of 50 concurrent wrong codes", async () => {
     const { email, userId } = (await createTestCompany()).supervisor
+    await requestCode(email)
 
-    await sendWrongCodes(email, await requestCode(email), 50)
+    await sendWrongCodes(email, 50)
 
     const codes = await db
       .selectFrom("signInCodes")
@@ -182,7 +197,8 @@ describe("POST /auth/verify", () => {
     async (expectedStatus, hourCount) => {
       const { email } = (await createTestCompany()).supervisor
       for (let round = 0; round < 4; round += 1) {
-        await sendWrongCodes(email, await requestCode(email), 5)
+        await requestCode(email)
+        await sendWrongCodes(email, 5)
         clock.advanceMinutes(10)
       }
       clock.advanceMinutes(hourCount * 60)
