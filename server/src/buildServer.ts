@@ -13,6 +13,7 @@ import { registerFrontRoutes } from "./fronts/routes"
 import { registerHealthRoutes } from "./health/routes"
 import { ApiError } from "./http/ApiError"
 import { createHttpServer } from "./http/createHttpServer"
+import { registerOpenApi } from "./http/registerOpenApi"
 import { registerSecurityHeaders } from "./http/registerSecurityHeaders"
 import { registerValidation } from "./http/registerValidation"
 import { registerImportRoutes } from "./imports/routes"
@@ -39,7 +40,8 @@ async function registerApi(
   })
   await api.register(fastifyCompress, { globalDecompression: false })
   registerAuthentication(api, context)
-  await registerValidation(api)
+  registerValidation(api)
+  await registerOpenApi(api)
   await api.register(fastifyRateLimit, {
     global: false,
     errorResponseBuilder: () => new ApiError("rate_limited", {}),

@@ -6,6 +6,7 @@ import {
 } from "@matula/domain/auth/schemas"
 
 import type { ApiServer, ServerContext } from "../context"
+import { noContentSchema } from "../http/responseSchemas"
 import { getBearerToken } from "./registerAuthentication"
 import { sendCode } from "./sendCode"
 import { revokeSession } from "./sessions"
@@ -23,7 +24,10 @@ export function registerAuthRoutes(
 ): void {
   api.post(
     "/auth/code",
-    { config: signInRouteConfig, schema: { body: codeRequestSchema } },
+    {
+      config: signInRouteConfig,
+      schema: { body: codeRequestSchema, response: { 204: noContentSchema } },
+    },
     async (request, reply) => {
       await sendCode(context, request.body.email)
       return reply.status(204).send()
@@ -48,8 +52,12 @@ export function registerAuthRoutes(
     (request) => request.scope
   )
 
-  api.delete("/auth/session", async (request, reply) => {
-    await revokeSession(context.db, getBearerToken(request))
-    return reply.status(204).send()
-  })
+  api.delete(
+    "/auth/session",
+    { schema: { response: { 204: noContentSchema } } },
+    async (request, reply) => {
+      await revokeSession(context.db, getBearerToken(request))
+      return reply.status(204).send()
+    }
+  )
 }

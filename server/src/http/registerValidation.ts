@@ -1,6 +1,4 @@
-import fastifySwagger from "@fastify/swagger"
 import {
-  jsonSchemaTransform,
   serializerCompiler,
   validatorCompiler,
 } from "fastify-type-provider-zod"
@@ -16,22 +14,9 @@ function describeIssue(issue: z.core.$ZodRawIssue): string {
     : `O campo “${String(fieldName)}” está ausente ou é inválido.`
 }
 
-/** Validates routes with their zod schemas and publishes those as OpenAPI. */
-export async function registerValidation(api: ApiServer): Promise<void> {
+/** Validates requests and responses with their routes' zod schemas. */
+export function registerValidation(api: ApiServer): void {
   z.config({ customError: describeIssue })
   api.setValidatorCompiler(validatorCompiler)
   api.setSerializerCompiler(serializerCompiler)
-
-  await api.register(fastifySwagger, {
-    openapi: {
-      openapi: "3.1.0",
-      info: { title: "Matula API", version: "1.0.0" },
-      components: {
-        securitySchemes: { session: { type: "http", scheme: "bearer" } },
-      },
-      security: [{ session: [] }],
-    },
-    transform: jsonSchemaTransform,
-  })
-  api.get("/openapi.json", { config: { isPublic: true } }, () => api.swagger())
 }

@@ -23,7 +23,6 @@ export function sendAttachment(
 ): FastifyReply {
   return reply
     .type(contentType)
-    .header("Cache-Control", "no-store")
     .header(
       "Content-Disposition",
       `attachment; filename="${toSafeFileName(fileName)}"`

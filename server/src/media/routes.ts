@@ -3,6 +3,7 @@ import { idParamsSchema } from "@matula/domain/api/parameters"
 import { photoQuerySchema, photoSchema } from "@matula/domain/media/schemas"
 
 import type { ApiServer, ServerContext } from "../context"
+import { fileSchema, noContentSchema } from "../http/responseSchemas"
 import { deleteUpload } from "./deleteUploads"
 import { encodePhoto } from "./encodePhoto"
 import { getPhotoContent } from "./getPhotoContent"
@@ -37,7 +38,12 @@ export async function registerMediaRoutes(
     "/media/:id",
     {
       config: { isPublic: true },
-      schema: { params: idParamsSchema, querystring: photoQuerySchema },
+      schema: {
+        params: idParamsSchema,
+        querystring: photoQuerySchema,
+        produces: ["image/jpeg"],
+        response: { 200: fileSchema },
+      },
     },
     async ({ params, query }, reply) => {
       const maxAge = signer.verifyUrl(params.id, query)
@@ -53,7 +59,7 @@ export async function registerMediaRoutes(
     "/media/:id",
     {
       config: { permission: "rateOrders" },
-      schema: { params: idParamsSchema },
+      schema: { params: idParamsSchema, response: { 204: noContentSchema } },
     },
     async ({ scope, params }, reply) => {
       await deleteUpload(db, scope, params.id)

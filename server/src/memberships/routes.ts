@@ -8,6 +8,7 @@ import {
 } from "@matula/domain/memberships/schemas"
 
 import type { ApiServer, ServerContext } from "../context"
+import { noContentSchema } from "../http/responseSchemas"
 import { composeInvitation } from "./composeInvitation"
 import { createMembership } from "./createMembership"
 import { listMemberships } from "./listMemberships"
@@ -68,7 +69,7 @@ export function registerMembershipRoutes(
     "/memberships/:id",
     {
       config: { permission: "manageCompany" },
-      schema: { params: idParamsSchema },
+      schema: { params: idParamsSchema, response: { 204: noContentSchema } },
     },
     async ({ scope, params }, reply) => {
       await removeMembership(db, scope, params.id, clock.now())

@@ -1,6 +1,7 @@
 import { idParamsSchema } from "@matula/domain/api/parameters"
 
 import type { ApiServer, ServerContext } from "../context"
+import { fileSchema } from "../http/responseSchemas"
 import { sendAttachment } from "../http/sendAttachment"
 import { getOrder } from "../orders/getOrder"
 import { PDF_CONTENT_TYPE } from "../pdf/renderPdf"
@@ -12,7 +13,13 @@ export function registerPackingListRoutes(
 ): void {
   api.get(
     "/orders/:id/packing-list",
-    { schema: { params: idParamsSchema, produces: [PDF_CONTENT_TYPE] } },
+    {
+      schema: {
+        params: idParamsSchema,
+        produces: [PDF_CONTENT_TYPE],
+        response: { 200: fileSchema },
+      },
+    },
     async ({ scope, params }, reply) => {
       const order = await getOrder(db, scope, params.id)
       return sendAttachment(reply, {

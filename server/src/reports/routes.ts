@@ -9,8 +9,11 @@ import {
 } from "@matula/domain/reports/schemas"
 
 import type { ApiServer, ServerContext } from "../context"
+import { fileSchema } from "../http/responseSchemas"
 import { sendAttachment } from "../http/sendAttachment"
+import { PDF_CONTENT_TYPE } from "../pdf/renderPdf"
 import { exportReport } from "./exports/exportReport"
+import { CSV_CONTENT_TYPE } from "./exports/streamCsv"
 import { getReport } from "./getReport"
 import { getSupplierStatement } from "./getSupplierStatement"
 import { listEmployeeCosts } from "./listEmployeeCosts"
@@ -47,7 +50,11 @@ export function registerReportRoutes(
     "/reports/export",
     {
       config: { permission: "readReports" },
-      schema: { querystring: exportQuerySchema },
+      schema: {
+        querystring: exportQuerySchema,
+        produces: [CSV_CONTENT_TYPE, PDF_CONTENT_TYPE],
+        response: { 200: fileSchema },
+      },
     },
     async ({ scope, query }, reply) =>
       sendAttachment(reply, await exportReport(db, scope, query, clock.now()))

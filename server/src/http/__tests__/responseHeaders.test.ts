@@ -20,10 +20,13 @@ it.each(["/api/health", "/api/orders", "/api/unknown-route"])(
   }
 )
 
-it("forbids caching of company data", async () => {
+it.each([
+  "/employees",
+  "/reports/export?format=csv&startDate=2027-01-08&endDate=2027-01-08",
+])("forbids caching of %s", async (path) => {
   const { admin } = await createTestCompany()
 
-  const response = await admin.get("/employees")
+  const response = await admin.get(path)
 
   expect(response.headers["cache-control"]).toBe("no-store")
 })
