@@ -89,7 +89,10 @@ export function SignInScreen(): ReactElement {
             tone="error"
             message={getErrorMessage(error)}
             actions={
-              hasErrorCode(error, "too_many_codes") ? [haveCodeAction] : []
+              hasErrorCode(error, "too_many_codes") &&
+              error.details.hasValidCode
+                ? [haveCodeAction]
+                : []
             }
           />
         )}
