@@ -21,6 +21,10 @@ export const newRecordSchema = z.object({
   companyId: idSchema,
 })
 
+export function hasUniqueValues(values: string[]): boolean {
+  return new Set(values).size === values.length
+}
+
 export const dateSchema = z.iso
   .date(INVALID_DATE_MESSAGE)
   .regex(/^(19|2\d)/, INVALID_DATE_MESSAGE)

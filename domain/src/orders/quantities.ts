@@ -1,5 +1,5 @@
 import type { Settings } from "../settings/schemas"
-import type { Meal, OrderType } from "./enums"
+import { type Meal, MEALS, type OrderType } from "./enums"
 
 const MILLILITERS_PER_LITER = 1000
 
@@ -59,4 +59,8 @@ export function getMealQuantity(
   meal: Meal
 ): number {
   return quantities[`${meal}Qty`]
+}
+
+export function listIncludedMeals(quantities: MealQuantities): Meal[] {
+  return MEALS.filter((meal) => getMealQuantity(quantities, meal) > 0)
 }

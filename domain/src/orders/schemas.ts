@@ -1,7 +1,13 @@
 import * as z from "zod"
 
 import { ROLES } from "../access/roles"
-import { dateSchema, idSchema, noteSchema, timeSchema } from "../api/fields"
+import {
+  dateSchema,
+  hasUniqueValues,
+  idSchema,
+  noteSchema,
+  timeSchema,
+} from "../api/fields"
 import {
   booleanFilterSchema,
   createFilterSchema,
@@ -29,7 +35,7 @@ export const orderSubmissionSchema = z.object({
       `Um pedido pode ter até ${formatNumber(MAX_PEOPLE_PER_ORDER)} pessoas.`
     )
     .refine(
-      (employeeIds) => new Set(employeeIds).size === employeeIds.length,
+      hasUniqueValues,
       "A mesma pessoa aparece mais de uma vez no pedido."
     ),
   supplierId: idSchema.nullish(),

@@ -1,6 +1,6 @@
 import * as z from "zod"
 
-import { idSchema, noteSchema } from "../api/fields"
+import { hasUniqueValues, idSchema, noteSchema } from "../api/fields"
 import { booleanFilterSchema, pageQuerySchema } from "../api/lists"
 import { MAX_PHOTOS_PER_RATING } from "../limits"
 import { photoSchema } from "../media/schemas"
@@ -23,8 +23,7 @@ export const ratingSubmissionSchema = z.object({
     )
     .length(CRITERION_CODES.length, INCOMPLETE_MESSAGE)
     .refine(
-      (criteria) =>
-        new Set(criteria.map(({ code }) => code)).size === criteria.length,
+      (criteria) => hasUniqueValues(criteria.map(({ code }) => code)),
       INCOMPLETE_MESSAGE
     ),
   note: noteSchema,
@@ -35,7 +34,7 @@ export const ratingSubmissionSchema = z.object({
       `Uma avaliação pode ter até ${MAX_PHOTOS_PER_RATING} fotos.`
     )
     .refine(
-      (mediaIds) => new Set(mediaIds).size === mediaIds.length,
+      hasUniqueValues,
       "A mesma foto aparece mais de uma vez na avaliação."
     )
     .default([]),

@@ -1,29 +1,19 @@
 import { instantSchema } from "@matula/domain/api/fields"
 import type { Page } from "@matula/domain/api/lists"
 import type { AuditEntry, AuditQuery } from "@matula/domain/audit/schemas"
-import { sql } from "kysely"
 import * as z from "zod"
 
 import { type AccessScope, listAdministeredCompanyIds } from "../access/scope"
 import {
-  type Condition,
   matchAny,
   matchInstantInPeriod,
   matchSearchText,
 } from "../database/conditions"
 import type { Database } from "../database/createDatabase"
 import { selectInstant } from "../database/selectInstant"
-import { createPage, decodeCursor } from "../http/pagination"
+import { createPage, matchRowsAfterCursor } from "../http/pagination"
 
 const sortKeySchema = z.object({ at: instantSchema, id: z.int() })
-
-function matchEntriesAfter(cursor: string | undefined): Condition {
-  if (!cursor) {
-    return sql`TRUE`
-  }
-  const key = decodeCursor(cursor, sortKeySchema)
-  return sql`(audit_entries.at, audit_entries.id) < (${key.at}, ${key.id})`
-}
 
 /** Lists entries latest first. */
 export async function listAuditEntries(
@@ -51,7 +41,7 @@ export async function listAuditEntries(
     .where(matchAny("auditEntries.kind", query.kind))
     .where(matchInstantInPeriod("auditEntries.at", query))
     .where(matchSearchText("auditEntries.searchKey", query.searchText))
-    .where(matchEntriesAfter(query.cursor))
+    .where(matchRowsAfterCursor("auditEntries", query.cursor, sortKeySchema))
     .orderBy("auditEntries.at", "desc")
     .orderBy("auditEntries.id", "desc")
     .limit(query.limit + 1)

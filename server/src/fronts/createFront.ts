@@ -5,8 +5,8 @@ import type { Database } from "../database/createDatabase"
 import { lockCompany } from "../database/lockCompany"
 import { requireUniqueId } from "../database/requireUniqueId"
 import { requireUniqueName } from "../database/requireUniqueName"
-import { FRONT_COLUMNS } from "./listFronts"
 import { recordFrontChange } from "./recordFrontChange"
+import { FRONT_COLUMNS } from "./selectFronts"
 
 export function createFront(
   db: Database,

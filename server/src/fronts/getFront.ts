@@ -1,10 +1,9 @@
 import type { Front } from "@matula/domain/fronts/schemas"
 
 import { type AccessScope, listPermittedMemberships } from "../access/scope"
-import { matchFrontsInScope } from "../access/scopeConditions"
 import type { Database } from "../database/createDatabase"
 import { ApiError } from "../http/ApiError"
-import { FRONT_COLUMNS } from "./listFronts"
+import { selectFronts } from "./selectFronts"
 
 /** `companyId` narrows the scope to one of the caller's companies. */
 export function getFront(
@@ -18,11 +17,8 @@ export function getFront(
     "readOrganization",
     companyId ? [companyId] : undefined
   )
-  return db
-    .selectFrom("fronts")
-    .select(FRONT_COLUMNS)
+  return selectFronts(db, memberships)
     .where("id", "=", frontId)
-    .where(matchFrontsInScope(memberships))
     .executeTakeFirstOrThrow(
       () => new ApiError("not_found", { resource: "front", id: frontId })
     )

@@ -2,18 +2,10 @@ import type { Page } from "@matula/domain/api/lists"
 import type { Front, FrontQuery } from "@matula/domain/fronts/schemas"
 
 import { type AccessScope, listPermittedMemberships } from "../access/scope"
-import { matchFrontsInScope } from "../access/scopeConditions"
 import { matchEqual } from "../database/conditions"
 import type { Database } from "../database/createDatabase"
 import { fetchAlphabeticalPage } from "../http/fetchAlphabeticalPage"
-
-export const FRONT_COLUMNS = [
-  "id",
-  "companyId",
-  "name",
-  "kind",
-  "active",
-] as const
+import { selectFronts } from "./selectFronts"
 
 export function listFronts(
   db: Database,
@@ -25,10 +17,8 @@ export function listFronts(
     "readOrganization",
     query.companyId
   )
-  const fronts = db
-    .selectFrom("fronts")
-    .select(FRONT_COLUMNS)
-    .where(matchFrontsInScope(memberships))
-    .where(matchEqual("fronts.active", query.active))
+  const fronts = selectFronts(db, memberships).where(
+    matchEqual("fronts.active", query.active)
+  )
   return fetchAlphabeticalPage(fronts, "fronts", query)
 }

@@ -3,7 +3,7 @@ import type { Front } from "@matula/domain/fronts/schemas"
 import { matchAny } from "../database/conditions"
 import type { Database } from "../database/createDatabase"
 import { ApiError } from "../http/ApiError"
-import { FRONT_COLUMNS } from "./listFronts"
+import { FRONT_COLUMNS } from "./selectFronts"
 
 /** Returns the fronts sorted by name. Refuses an id that is not the company's. */
 export async function requireFronts(

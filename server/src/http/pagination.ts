@@ -1,6 +1,9 @@
 import type { Page } from "@matula/domain/api/lists"
+import { sql } from "kysely"
 import type * as z from "zod"
 
+import type { Condition } from "../database/conditions"
+import type { Tables } from "../database/tables"
 import { ApiError } from "./ApiError"
 
 /** Returns the sort key of the previous page's last row. */
@@ -14,6 +17,25 @@ export function decodeCursor<SortKey>(
   } catch (cause) {
     throw new ApiError("malformed_request", { reason: "cursor" }, { cause })
   }
+}
+
+/**
+ * Matches the rows that follow `cursor` in descending order. The fields of
+ * `sortKeySchema` are the sort columns of `table`, most significant first.
+ */
+export function matchRowsAfterCursor(
+  table: keyof Tables,
+  cursor: string | undefined,
+  sortKeySchema: z.ZodObject
+): Condition {
+  if (!cursor) {
+    return sql`TRUE`
+  }
+  const sortKey = decodeCursor(cursor, sortKeySchema)
+  const columns = Object.keys(sortKey).map((name) =>
+    sql.ref(`${table}.${name}`)
+  )
+  return sql`(${sql.join(columns)}) < (${sql.join(Object.values(sortKey))})`
 }
 
 /** `rows` is queried with `limit + 1`: the extra row shows that a page follows. */

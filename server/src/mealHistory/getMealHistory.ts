@@ -9,8 +9,8 @@ import { getQuantitiesPerPerson } from "@matula/domain/orders/quantities"
 import type { Period } from "@matula/domain/time/calendar"
 
 import type { AccessScope } from "../access/scope"
-import { matchTeamsInScope } from "../access/scopeConditions"
 import type { Database } from "../database/createDatabase"
+import { selectEmployees } from "../employees/selectEmployees"
 import { ApiError } from "../http/ApiError"
 import { selectOrdersOfEmployee } from "./selectOrdersOfEmployee"
 
@@ -22,17 +22,8 @@ function findEmployeeRecord(
   const memberships = scope.memberships.filter(({ role }) =>
     hasPermission(role, "readEmployees")
   )
-  return db
-    .selectFrom("employees")
-    .innerJoin("teams", "teams.id", "employees.teamId")
-    .select([
-      "employees.fullName",
-      "employees.registration",
-      "employees.active",
-      "teams.name as teamName",
-    ])
+  return selectEmployees(db, memberships)
     .where("employees.id", "=", employeeId)
-    .where(matchTeamsInScope(memberships))
     .executeTakeFirst()
 }
 

@@ -7,9 +7,8 @@ import * as z from "zod"
 
 import { type AccessScope, listPermittedMemberships } from "../access/scope"
 import { matchOrdersInScope } from "../access/scopeConditions"
-import type { Condition } from "../database/conditions"
 import type { Database } from "../database/createDatabase"
-import { createPage, decodeCursor } from "../http/pagination"
+import { createPage, matchRowsAfterCursor } from "../http/pagination"
 import { matchOrderFilters } from "./matchOrderFilters"
 import { matchOrderSearch } from "./matchOrderSearch"
 import { matchOrdersOfEmployees } from "./matchOrdersOfEmployees"
@@ -22,15 +21,6 @@ const sortKeySchema = z.object({
 })
 
 const latestFirst = sql`orders.service_date DESC, orders.order_number DESC, orders.company_id DESC`
-
-function matchOrdersAfter(cursor: string | undefined): Condition {
-  if (!cursor) {
-    return sql`TRUE`
-  }
-  const key = decodeCursor(cursor, sortKeySchema)
-  return sql`(orders.service_date, orders.order_number, orders.company_id)
-    < (${key.serviceDate}, ${key.orderNumber}, ${key.companyId})`
-}
 
 export async function listOrders(
   db: Database,
@@ -49,7 +39,7 @@ export async function listOrders(
     .where(matchOrderFilters(query, now))
     .where(await matchOrdersOfEmployees(db, query.employeeId, query))
     .where(await matchOrderSearch(db, memberships, query))
-    .where(matchOrdersAfter(query.cursor))
+    .where(matchRowsAfterCursor("orders", query.cursor, sortKeySchema))
     .orderBy(latestFirst)
     .limit(query.limit + 1)
 

@@ -8,7 +8,7 @@ import { type AccessScope, listPermittedMemberships } from "../access/scope"
 import { matchOrdersInScope } from "../access/scopeConditions"
 import type { Condition } from "../database/conditions"
 import type { Database } from "../database/createDatabase"
-import { createPage, decodeCursor } from "../http/pagination"
+import { createPage, matchRowsAfterCursor } from "../http/pagination"
 import { matchOrderFilters } from "../orders/matchOrderFilters"
 import { matchCriterion } from "./matchCriterion"
 import { selectRatings, type StoredRating } from "./selectRatings"
@@ -16,14 +16,6 @@ import { selectRatings, type StoredRating } from "./selectRatings"
 const sortKeySchema = z.object({ createdAt: instantSchema, id: idSchema })
 
 const latestFirst = sql`ratings.created_at DESC, ratings.id DESC`
-
-function matchRatingsAfter(cursor: string | undefined): Condition {
-  if (!cursor) {
-    return sql`TRUE`
-  }
-  const { createdAt, id } = decodeCursor(cursor, sortKeySchema)
-  return sql`(ratings.created_at, ratings.id) < (${createdAt}, ${id})`
-}
 
 function matchCompliance(isCompliant: boolean | undefined): Condition {
   return isCompliant === undefined
@@ -52,7 +44,7 @@ export async function listRatings(
       .where(matchOrdersInScope([membership]))
       .where(matchOrderFilters(query, now))
       .where(matchCompliance(query.isCompliant))
-      .where(matchRatingsAfter(query.cursor))
+      .where(matchRowsAfterCursor("ratings", query.cursor, sortKeySchema))
       .orderBy(latestFirst)
       .limit(rowLimit)
   )

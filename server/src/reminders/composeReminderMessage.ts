@@ -1,17 +1,19 @@
 import { formatCount } from "@matula/domain/format/counts"
 import { formatDate } from "@matula/domain/format/dates"
 import { formatList } from "@matula/domain/format/formatList"
-import { MEALS } from "@matula/domain/orders/enums"
-import { getMealQuantity } from "@matula/domain/orders/quantities"
+import {
+  getMealQuantity,
+  listIncludedMeals,
+} from "@matula/domain/orders/quantities"
 
 import type { MailMessage } from "../mail/Mailer"
 import { type PendingOrder, REMINDER_DELAY_MINUTES } from "./listDueReminders"
 
 /** Leaves out the note and the team's name, which may name employees. */
 function describeOrder(order: PendingOrder): string {
-  const mealCounts = MEALS.filter(
-    (meal) => getMealQuantity(order, meal) > 0
-  ).map((meal) => formatCount(getMealQuantity(order, meal), meal))
+  const mealCounts = listIncludedMeals(order).map((meal) =>
+    formatCount(getMealQuantity(order, meal), meal)
+  )
   return [
     `Pedido nº ${order.orderNumber} · ${order.companyName} · ${order.frontName}`,
     `Retirada em ${formatDate(order.serviceDate)}, às ${order.requestedTime}`,

@@ -10,6 +10,7 @@ import { type AccessScope, listPermittedMemberships } from "../access/scope"
 import { matchTeamsInScope } from "../access/scopeConditions"
 import { matchAny } from "../database/conditions"
 import type { Database } from "../database/createDatabase"
+import { selectEmployees } from "../employees/selectEmployees"
 import { ApiError } from "../http/ApiError"
 import { selectSettings } from "../settings/selectSettings"
 import { selectCompanySuppliers } from "../suppliers/selectCompanySuppliers"
@@ -42,17 +43,7 @@ function listGuests(
   teamId: string,
   employeeIds: string[]
 ): Promise<RosterGuest[]> {
-  return db
-    .selectFrom("employees")
-    .innerJoin("teams", "teams.id", "employees.teamId")
-    .select([
-      "employees.id",
-      "employees.fullName",
-      "employees.registration",
-      "employees.teamId",
-      "teams.name as teamName",
-    ])
-    .where(matchTeamsInScope(memberships))
+  return selectEmployees(db, memberships)
     .where(matchAny("employees.id", employeeIds))
     .where("employees.teamId", "<>", teamId)
     .where("employees.active", "=", true)

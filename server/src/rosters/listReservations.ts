@@ -1,5 +1,4 @@
-import { MEALS } from "@matula/domain/orders/enums"
-import { getMealQuantity } from "@matula/domain/orders/quantities"
+import { listIncludedMeals } from "@matula/domain/orders/quantities"
 import type {
   Reservation,
   ReservationQuery,
@@ -51,7 +50,7 @@ export async function listReservations(
     orderNumber: order.orderNumber,
     teamName: order.teamName,
     type: order.type,
-    meals: MEALS.filter((meal) => getMealQuantity(order, meal) > 0),
+    meals: listIncludedMeals(order),
     employeeIds: order.employeeIds,
   }))
 }

@@ -2,15 +2,13 @@ import type { SessionMembership } from "@matula/domain/auth/schemas"
 import { formatList } from "@matula/domain/format/formatList"
 import type { ReportQuery } from "@matula/domain/reports/schemas"
 
-import {
-  matchFrontsInScope,
-  matchOrdersInScope,
-  matchTeamsInScope,
-} from "../../access/scopeConditions"
+import { matchOrdersInScope } from "../../access/scopeConditions"
 import { matchAny } from "../../database/conditions"
 import type { Database } from "../../database/createDatabase"
+import { selectFronts } from "../../fronts/selectFronts"
 import type { PdfHeader } from "../../pdf/createHeader"
 import { selectSuppliers } from "../../suppliers/selectSuppliers"
+import { selectTeams } from "../../teams/selectTeams"
 import { coversAllFronts } from "../reportScope"
 
 const MAX_LISTED_NAMES = 12
@@ -54,18 +52,12 @@ export async function describeFilters(
   query: ReportQuery
 ): Promise<PdfHeader["details"]> {
   const { frontId, teamId, supplierId } = query
-  const fronts = db
-    .selectFrom("fronts")
-    .select("name")
-    .where(matchFrontsInScope(memberships))
+  const fronts = selectFronts(db, memberships)
     .where(matchAny("fronts.id", frontId))
     .orderBy("searchKey")
-  const teams = db
-    .selectFrom("teams")
-    .select("name")
-    .where(matchTeamsInScope(memberships))
+  const teams = selectTeams(db, memberships)
     .where(matchAny("teams.id", teamId))
-    .orderBy("searchKey")
+    .orderBy("teams.searchKey")
 
   return [
     {

@@ -3,8 +3,7 @@ import { formatList } from "@matula/domain/format/formatList"
 import { mealLabels } from "@matula/domain/format/labels"
 import { formatCurrency } from "@matula/domain/format/numbers"
 import type { MealHistoryEntry } from "@matula/domain/mealHistory/schemas"
-import { MEALS } from "@matula/domain/orders/enums"
-import { getMealQuantity } from "@matula/domain/orders/quantities"
+import { listIncludedMeals } from "@matula/domain/orders/quantities"
 import { Tag } from "components/display/Tag"
 import { Text } from "components/display/Text"
 import { ListRow } from "components/lists/ListRow"
@@ -22,7 +21,7 @@ import { styles } from "../styles"
 
 /** "Café e almoço" */
 function formatMeals(entry: MealHistoryEntry): string {
-  const meals = MEALS.filter((meal) => getMealQuantity(entry, meal) > 0)
+  const meals = listIncludedMeals(entry)
   return capitalize(formatList(meals.map((meal) => mealLabels[meal])))
 }
 
