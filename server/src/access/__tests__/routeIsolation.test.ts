@@ -6,7 +6,11 @@ import { beforeAll, describe, expect, it } from "vitest"
 
 import { createSession } from "../../auth/sessions"
 import { buildServer } from "../../buildServer"
-import { createTestCompany, type TestCompany } from "../../testing/fixtures"
+import {
+  createTestCompany,
+  deactivateCompany,
+  type TestCompany,
+} from "../../testing/fixtures"
 import {
   type Caller,
   createCallers,
@@ -127,11 +131,7 @@ describe.each(
     const inactiveCompany = await createTestCompany()
     const request = await buildRequest(inactiveCompany)
 
-    await db
-      .updateTable("companies")
-      .set({ active: false })
-      .where("id", "=", inactiveCompany.id)
-      .execute()
+    await deactivateCompany(inactiveCompany)
 
     for (const role of routeCase.roles) {
       const response = await sendRouteRequest(

@@ -5,7 +5,8 @@ import {
   createTestOrder,
   type TestCompany,
 } from "../../testing/fixtures"
-import { createTeam, listAuditEntries, listEmployees } from "./support"
+import { readAuditLog } from "../../testing/readAuditLog"
+import { createTeam, listEmployees } from "./support"
 
 function postMove(company: TestCompany, teamId: string, employeeIds: string[]) {
   return company.admin.post("/employees/move", {
@@ -42,7 +43,7 @@ it("writes an audit entry for each moved employee", async () => {
     userName: "Paula Azevedo",
     changes: [{ label: "Equipe", oldValue: "Plantio 1", newValue: "Viveiro" }],
   }
-  expect(await listAuditEntries(company)).toMatchObject([
+  expect(await readAuditLog(company.id)).toMatchObject([
     expectedEntry,
     expectedEntry,
   ])
@@ -54,7 +55,7 @@ it("skips the employees who are already in the team", async () => {
   const response = await postMove(company, company.team.id, company.employeeIds)
 
   expect(response.json()).toEqual({ movedCount: 0 })
-  expect(await listAuditEntries(company)).toEqual([])
+  expect(await readAuditLog(company.id)).toEqual([])
 })
 
 it("leaves a past order with the earlier team", async () => {
@@ -62,9 +63,10 @@ it("leaves a past order with the earlier team", async () => {
   const order = await createTestOrder(company)
   const team = await createTeam(company, "Viveiro")
 
-  await postMove(company, team.id, company.employeeIds)
+  const move = await postMove(company, team.id, company.employeeIds)
 
   const response = await company.admin.get(`/orders/${order.id}`)
+  expect(move.json()).toEqual({ movedCount: 10 })
   expect(response.json().people[0].teamName).toBe("Plantio 1")
 })
 

@@ -1,7 +1,8 @@
 import { beforeEach, describe, expect, it } from "vitest"
 
 import { createTestCompany, type TestCompany } from "../../testing/fixtures"
-import { createTeam, listAuditEntries } from "./support"
+import { readAuditLog } from "../../testing/readAuditLog"
+import { createTeam } from "./support"
 
 let company: TestCompany
 
@@ -46,7 +47,7 @@ describe("POST /employees", () => {
   it("writes an audit entry", async () => {
     await postEmployee()
 
-    expect(await listAuditEntries(company)).toMatchObject([
+    expect(await readAuditLog(company.id)).toMatchObject([
       {
         kind: "employee",
         action: "created",
@@ -147,7 +148,7 @@ describe("PATCH /employees/:id", () => {
 
     await patchEmployee({ teamId: team.id, active: false })
 
-    expect(await listAuditEntries(company)).toMatchObject([
+    expect(await readAuditLog(company.id)).toMatchObject([
       {
         action: "updated",
         changes: [
@@ -160,7 +161,7 @@ describe("PATCH /employees/:id", () => {
 
   it("accepts an empty update without an audit entry", async () => {
     expect((await patchEmployee({})).statusCode).toBe(200)
-    expect(await listAuditEntries(company)).toEqual([])
+    expect(await readAuditLog(company.id)).toEqual([])
   })
 
   it("accepts another spelling of the employee's own registration", async () => {

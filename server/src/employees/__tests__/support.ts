@@ -19,12 +19,3 @@ export async function listEmployees(
 ): Promise<Employee[]> {
   return (await company.admin.get(`/employees?${filters}`)).json().items
 }
-
-export function listAuditEntries(company: TestCompany) {
-  return db
-    .selectFrom("auditEntries")
-    .select(["kind", "action", "userName", "subjectName", "changes"])
-    .where("companyId", "=", company.id)
-    .orderBy("id")
-    .execute()
-}

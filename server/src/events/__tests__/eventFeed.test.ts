@@ -4,6 +4,7 @@ import {
   createTestCompany,
   createTestOrder,
   createTestUser,
+  deactivateCompany,
 } from "../../testing/fixtures"
 import {
   openEventSocket,
@@ -97,11 +98,7 @@ it("stops a company's events when it is deactivated", async () => {
   const { firstCompany, secondCompany, feed } = await subscribeToTwoCompanies()
   const order = await createTestOrder(firstCompany)
 
-  await db
-    .updateTable("companies")
-    .set({ active: false })
-    .where("id", "=", firstCompany.id)
-    .execute()
+  await deactivateCompany(firstCompany)
   await publishOrderEvent(db, {
     type: "order.updated",
     orderId: order.id,

@@ -1,13 +1,9 @@
-import { sql } from "kysely"
 import { beforeEach, expect, it } from "vitest"
 
-import {
-  createTeam,
-  listAuditEntries,
-  listEmployees,
-} from "../../employees/__tests__/support"
+import { createTeam, listEmployees } from "../../employees/__tests__/support"
+import { failInserts } from "../../testing/failInserts"
 import { createTestCompany, type TestCompany } from "../../testing/fixtures"
-import { db } from "../../testing/testServer"
+import { readAuditLog } from "../../testing/readAuditLog"
 import { buildRows, postImport } from "./support"
 
 const adrianaRow = {
@@ -129,17 +125,13 @@ it("writes nothing in a dry run", async () => {
 
   expect(await listEmployees(company)).toHaveLength(10)
   expect((await company.admin.get("/import-jobs")).json().items).toEqual([])
-  expect(await listAuditEntries(company)).toEqual([])
+  expect(await readAuditLog(company.id)).toEqual([])
 })
 
 it("writes no employee when the import job cannot be written", async () => {
-  await sql`ALTER TABLE import_jobs ADD CHECK (file_name <> 'refused.xlsx')`.execute(
-    db
-  )
+  await failInserts("importJobs")
 
-  const response = await postImport(company, buildRows(3), {
-    fileName: "refused.xlsx",
-  })
+  const response = await postImport(company, buildRows(3))
 
   expect(response.statusCode).toBe(500)
   expect(await listEmployees(company)).toHaveLength(10)
@@ -159,7 +151,7 @@ it("gives each of three concurrent imports exact counts", async () => {
 it("writes one audit entry for an import of new employees", async () => {
   await postImport(company, buildRows(3))
 
-  expect(await listAuditEntries(company)).toMatchObject([
+  expect(await readAuditLog(company.id)).toMatchObject([
     {
       kind: "import",
       subjectName: "funcionarios.xlsx",
@@ -175,7 +167,7 @@ it("writes one audit entry for an import of new employees", async () => {
 it("records who moved and renamed an employee, and with which file", async () => {
   await postImport(company, [adrianaRow])
 
-  const [entry] = await listAuditEntries(company)
+  const [entry] = await readAuditLog(company.id)
   expect(entry).toEqual({
     kind: "employee",
     action: "updated",
@@ -202,7 +194,7 @@ it("moves 5,000 employees, each with an audit entry", async () => {
   )
 
   expect(response.json().updatedCount).toBe(5000)
-  const entries = await listAuditEntries(company)
+  const entries = await readAuditLog(company.id)
   expect(entries.filter(({ kind }) => kind === "employee")).toHaveLength(5000)
 })
 

@@ -74,16 +74,15 @@ it("stores a portrait photo upright, without its EXIF and GPS data", async () =>
   })
 })
 
-it("reduces a large photo and stores a square thumbnail", async () => {
+it.each([
+  ["url", { width: 1600, height: 1200 }],
+  ["thumbnailUrl", { width: 320, height: 320 }],
+])("reduces a large photo, at its %s, to %j", async (field, expectedSize) => {
   const file = await createImage().resize(4000, 3000).jpeg().toBuffer()
 
-  const { url, thumbnailUrl } = (await uploadAsSupervisor(file)).json()
+  const response = await uploadAsSupervisor(file)
 
-  expect(await inspectUrl(url)).toMatchObject({ width: 1600, height: 1200 })
-  expect(await inspectUrl(thumbnailUrl)).toMatchObject({
-    width: 320,
-    height: 320,
-  })
+  expect(await inspectUrl(response.json()[field])).toMatchObject(expectedSize)
 })
 
 it.each([

@@ -124,9 +124,10 @@ describe("moving to another front", () => {
     const order = await createTestOrder(company)
     const { front } = await createSecondFront(company)
 
-    await patchTeam(company, { frontId: front.id })
+    const movedTeam = (await patchTeam(company, { frontId: front.id })).json()
 
     const response = await company.admin.get(`/orders/${order.id}`)
+    expect(movedTeam.frontName).toBe("Horto Santa Rita")
     expect(response.json().frontName).toBe("Fazenda Boa Vista")
   })
 

@@ -4,6 +4,7 @@ import {
   createTestCompany,
   createTestOrder,
   createTestUser,
+  linkSupplier,
   type TestCompany,
 } from "../fixtures"
 import { insertSupplier, type UserValues } from "../insertRecords"
@@ -38,14 +39,7 @@ async function createCompanyPair() {
   const otherCompany = await createTestCompany("Construtora Ipê")
   await createTestOrder(company)
   await createTestOrder(otherCompany)
-  await db
-    .insertInto("supplierCompanies")
-    .values({
-      companyId: otherCompany.id,
-      supplierId: company.supplier.id,
-      frontIds: [],
-    })
-    .execute()
+  await linkSupplier(otherCompany, company.supplier.id)
   return { company, otherCompany }
 }
 
