@@ -1,6 +1,6 @@
 import * as z from "zod"
 
-import { idSchema, nameSchema } from "../api/fields"
+import { idSchema, nameSchema, newRecordSchema } from "../api/fields"
 import {
   booleanFilterSchema,
   idFilterSchema,
@@ -29,7 +29,7 @@ export const teamFieldsSchema = z.object({
 })
 export type TeamFields = z.infer<typeof teamFieldsSchema>
 
-export const newTeamSchema = teamFieldsSchema.extend({ companyId: idSchema })
+export const newTeamSchema = newRecordSchema.extend(teamFieldsSchema.shape)
 export type NewTeam = z.infer<typeof newTeamSchema>
 
 /** The teams that a spreadsheet lacks: at most one for each of its rows. */
