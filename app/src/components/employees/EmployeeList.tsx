@@ -1,6 +1,6 @@
 import type { Employee, EmployeePage } from "@matula/domain/employees/schemas"
 import { PagedList, type PagedQueryState } from "components/lists/PagedList"
-import type { ReactElement, ReactNode } from "react"
+import { type ReactElement, type ReactNode, useCallback } from "react"
 import type { EmployeeFilters } from "services/api/employees"
 
 import { EmployeeRow } from "./EmployeeRow"
@@ -8,7 +8,7 @@ import { ListSummary } from "./ListSummary"
 import type { EmployeeSelection } from "./useEmployeeSelection"
 
 type EmployeeListProps = {
-  query: { currentData?: { pages: EmployeePage[] } } & PagedQueryState<Employee>
+  query: { data?: { pages: EmployeePage[] } } & PagedQueryState<Employee>
   /** The argument of `query`. */
   filters: EmployeeFilters
   selection: EmployeeSelection
@@ -24,8 +24,22 @@ export function EmployeeList({
   header,
   emptyState,
 }: EmployeeListProps): ReactElement {
-  const pages: EmployeePage[] = query.currentData?.pages ?? []
+  const pages: EmployeePage[] = query.data?.pages ?? []
   const hasEmployees = pages.some((page) => page.items.length > 0)
+  const { selectedIds, setSelected } = selection
+  const showsTeam = filters.teamId?.length !== 1
+  const renderEmployee = useCallback(
+    (employee: Employee) => (
+      <EmployeeRow
+        employee={employee}
+        showsTeam={showsTeam}
+        isSelected={selectedIds?.has(employee.id)}
+        onSelectionChange={setSelected}
+      />
+    ),
+    [showsTeam, selectedIds, setSelected]
+  )
+
   return (
     <PagedList
       query={query}
@@ -42,14 +56,7 @@ export function EmployeeList({
         </>
       }
       emptyState={emptyState}
-      renderItem={(employee) => (
-        <EmployeeRow
-          employee={employee}
-          showsTeam={filters.teamId?.length !== 1}
-          isSelected={selection.selectedIds?.has(employee.id)}
-          onSelectionChange={selection.setSelected}
-        />
-      )}
+      renderItem={renderEmployee}
     />
   )
 }

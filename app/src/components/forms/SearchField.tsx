@@ -15,15 +15,18 @@ type SearchFieldProps = {
   placeholder: string
   value: string
   onChangeText: (text: string) => void
+  /** The pause in typing after which `onChangeText` runs. */
+  debounceMs?: number
 }
 
 // The typed character is painted first, and the results in a later frame.
-const CHANGE_DELAY_MS = 40
+const DEFAULT_DEBOUNCE_MS = 40
 
 export function SearchField({
   placeholder,
   value,
   onChangeText,
+  debounceMs = DEFAULT_DEBOUNCE_MS,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation()
   const [pendingText, setPendingText] = useState<string | null>(null)
@@ -31,11 +34,16 @@ export function SearchField({
   const reportText = useDebouncedCallback((text: string) => {
     setPendingText(null)
     onChangeText(text)
-  }, CHANGE_DELAY_MS)
+  }, debounceMs)
 
   function changeText(text: string): void {
     setPendingText(text)
     reportText(text)
+  }
+
+  function clearText(): void {
+    changeText("")
+    reportText.flush()
   }
 
   const clearButton = (
@@ -44,7 +52,7 @@ export function SearchField({
         icon={X}
         color="textSecondary"
         accessibilityLabel={t("common.clearSearch")}
-        onPress={() => changeText("")}
+        onPress={clearText}
       />
     </View>
   )

@@ -1,12 +1,17 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list"
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from "@shopify/flash-list"
 import { useIsWideLayout } from "hooks/useIsWideLayout"
-import type { ReactElement } from "react"
+import type { ReactElement, Ref } from "react"
 import { StyleSheet } from "react-native"
 import { spacing } from "styles/tokens"
 
 import { useRefreshControl } from "./useRefreshControl"
 
 export type ListProps<Item> = Omit<FlashListProps<Item>, "onRefresh"> & {
+  ref?: Ref<FlashListRef<Item>>
   /** Enables pull to refresh, which lasts until a returned promise settles. */
   onRefresh?: () => unknown
 }

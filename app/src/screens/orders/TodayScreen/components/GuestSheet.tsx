@@ -30,7 +30,7 @@ export function GuestSheet({
     active: true,
     searchText,
   })
-  const employees = query.currentData?.pages.flatMap((page) => page.items) ?? []
+  const employees = query.data?.pages.flatMap((page) => page.items) ?? []
   const { conflictsByEmployeeId } = useReservations(draftKey, employees)
 
   return (
