@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet"
-import type { ReactElement } from "react"
+import { type ReactElement, useState } from "react"
 import { StyleSheet, View } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { colors, radii, spacing } from "styles/tokens"
@@ -16,25 +16,33 @@ function DraggablePanel({
   onClose,
   children,
 }: SheetPanelProps): ReactElement {
+  // `BottomSheet` can stop at a wrong position when its container and content
+  // resize together. So the keyboard moves this container, and never shrinks it.
+  const [minHeight, setMinHeight] = useState(0)
   return (
-    <BottomSheet
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      animationConfigs={{ duration: 200 }}
-      enablePanDownToClose={canClose}
-      enableContentPanningGesture={false}
-      // Over-drag pads the sheet's bottom, and a browser can scroll that into view.
-      enableOverDrag={false}
-      overDragResistanceFactor={0}
-      android_keyboardInputMode="adjustResize"
-      backgroundComponent={null}
-      handleComponent={SheetHandle}
-      style={style}
-      onClose={onClose}
+    <View
+      style={[styles.container, { minHeight }]}
+      onLayout={(event) => setMinHeight(event.nativeEvent.layout.height)}
     >
-      <BottomSheetView>{children}</BottomSheetView>
-    </BottomSheet>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        animationConfigs={{ duration: 200 }}
+        enablePanDownToClose={canClose}
+        enableContentPanningGesture={false}
+        // Over-drag pads the sheet's bottom, and a browser can scroll that into view.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
+        android_keyboardInputMode="adjustResize"
+        backgroundComponent={null}
+        handleComponent={SheetHandle}
+        style={style}
+        onClose={onClose}
+      >
+        <BottomSheetView>{children}</BottomSheetView>
+      </BottomSheet>
+    </View>
   )
 }
 
@@ -44,6 +52,13 @@ export const draggableSurface: SheetSurface = {
 }
 
 const styles = StyleSheet.create({
+  container: {
+    position: "absolute",
+    bottom: 0,
+    width: "100%",
+    height: "100%",
+    pointerEvents: "box-none",
+  },
   handle: {
     width: 40,
     height: 4,
