@@ -37,6 +37,23 @@ body {
   background: url("./favicon.svg") center / 72px no-repeat;
 }
 
+/* Without it, a failed download would leave only the logo. */
+#root:empty::after {
+  content: "Está demorando? Confira a conexão e recarregue a página.";
+  max-width: 260px;
+  margin: calc(50vh + 60px) auto 0;
+  font: 15px/1.4 sans-serif;
+  color: #5f6070;
+  text-align: center;
+  animation: fade-in 0.3s 20s backwards;
+}
+
+@keyframes fade-in {
+  from {
+    opacity: 0;
+  }
+}
+
 /* A focused field shows a dark border instead. */
 input,
 textarea {

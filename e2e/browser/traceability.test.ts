@@ -235,8 +235,8 @@ test("who changed the price, moved the employee and granted access", async ({
 
   await expect(page.getByRole("article")).toHaveText([
     /^Fábio Rezende\d\d:\d\dAcesso concedido por Paula Azevedo.*Espectador/,
-    /^João Batista Ramos.*por Paula Azevedo.*de Plantio 1 para Colheita/,
-    /por Paula AzevedoPreço do almoçode R\$ 22,00 para R\$ 24,50/,
+    /^João Batista Ramos.*por Paula Azevedo.*de Plantio 1\s*para Colheita/,
+    /por Paula AzevedoPreço do almoçode R\$ 22,00\s*para R\$ 24,50/,
   ])
 })
 

@@ -68,6 +68,7 @@ export function Button({
       <Text
         variant="button"
         color={color}
+        numberOfLines={2}
         align={trailingLabel ? undefined : "center"}
         style={trailingLabel ? layout.fill : layout.shrink}
       >

@@ -1,6 +1,5 @@
 import type { Team } from "@matula/domain/teams/schemas"
 import { Button } from "components/controls/Button"
-import { Caption } from "components/display/Caption"
 import { RequestErrorNotice } from "components/feedback/RequestErrorNotice"
 import { showSuccessToast } from "components/feedback/toasts"
 import { OptionListSheet } from "components/sheets/OptionListSheet"
@@ -23,7 +22,8 @@ export function MoveSheet({
   onClose,
 }: MoveSheetProps): ReactElement {
   const { t } = useTranslation()
-  const { currentData: teams = [], error: teamsError } = useCompanyTeams()
+  const teamsQuery = useCompanyTeams()
+  const teams = teamsQuery.currentData ?? []
   const [moveEmployees, { isLoading, error }] = useMoveEmployeesMutation()
   const [teamId, setTeamId] = useState<string>()
   const selectedTeam = teams.find((team) => team.id === teamId)
@@ -40,8 +40,7 @@ export function MoveSheet({
 
   const footer = (
     <>
-      <Caption>{t("employees.move.hint")}</Caption>
-      <RequestErrorNotice error={error ?? teamsError} />
+      <RequestErrorNotice error={error} />
       <Button
         label={
           selectedTeam
@@ -57,8 +56,10 @@ export function MoveSheet({
   return (
     <OptionListSheet
       title={t("employees.move.title", { count: employeeIds.length })}
+      subtitle={t("employees.move.hint")}
       role="radio"
       options={teams.filter((team) => team.active).map(toTeamOption)}
+      optionsQuery={teamsQuery}
       checkedValues={teamId ? [teamId] : []}
       onPressOption={setTeamId}
       footer={footer}

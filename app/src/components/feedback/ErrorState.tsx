@@ -1,6 +1,7 @@
 import { Button } from "components/controls/Button"
 import CircleAlert from "lucide-react-native/icons/circle-alert"
 import CloudOff from "lucide-react-native/icons/cloud-off"
+import SearchX from "lucide-react-native/icons/search-x"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView } from "react-native"
@@ -20,6 +21,19 @@ export function ErrorState({
   onRetry,
 }: ErrorStateProps): ReactElement {
   const { t } = useTranslation()
+  if (hasErrorCode(error, "not_found")) {
+    return (
+      <ScrollView>
+        <EmptyState
+          icon={SearchX}
+          tone="neutral"
+          title={t("common.errors.notFound")}
+          message={error.message}
+        />
+      </ScrollView>
+    )
+  }
+
   const isUnreachable = hasErrorCode(error, "no_response")
   return (
     <ScrollView>

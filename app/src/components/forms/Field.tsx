@@ -1,6 +1,6 @@
 import { Caption } from "components/display/Caption"
 import { Text } from "components/display/Text"
-import type { ReactElement, ReactNode } from "react"
+import type { ReactElement, ReactNode, Ref } from "react"
 import { StyleSheet, View } from "react-native"
 import { colors, radii, sizes, spacing } from "styles/tokens"
 
@@ -14,14 +14,15 @@ export type FieldProps = {
 
 /** A control with its label above, and its error or hint below. */
 export function Field({
+  ref,
   label,
   isLabelHidden = false,
   hint,
   error,
   children,
-}: FieldProps & { children: ReactNode }): ReactElement {
+}: FieldProps & { ref?: Ref<View>; children: ReactNode }): ReactElement {
   return (
-    <View style={fieldStyles.field}>
+    <View ref={ref} style={fieldStyles.field}>
       {!isLabelHidden && <Text variant="bodyStrong">{label}</Text>}
       {children}
       {error !== undefined && (

@@ -8,7 +8,6 @@ import { Notice } from "components/feedback/Notice"
 import { RequestErrorNotice } from "components/feedback/RequestErrorNotice"
 import { showSuccessToast } from "components/feedback/toasts"
 import { Footer } from "components/layout/Footer"
-import { ScrollBody } from "components/layout/ScrollBody"
 import { ConfirmSheet } from "components/sheets/ConfirmSheet"
 import { useRuntime } from "hooks/useRuntime"
 import { type ReactElement, type ReactNode, useEffect, useState } from "react"
@@ -20,13 +19,13 @@ import {
   useFormState,
 } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { StyleSheet } from "react-native"
 import {
   getErrorMessage,
   isRequestError,
   type RequestError,
 } from "services/http/errors"
-import { spacing } from "styles/tokens"
+
+import { FormBody } from "./FormBody"
 
 type FormProps<Input extends FieldValues, Output> = {
   form: UseFormReturn<Input, unknown, Output>
@@ -78,7 +77,6 @@ export function Form<Input extends FieldValues, Output>({
   }, [isSaved, navigation])
 
   async function saveValues(values: Output): Promise<void> {
-    setRequestError(undefined)
     try {
       await onSubmit(values)
       showSuccessToast(successMessage)
@@ -97,9 +95,14 @@ export function Form<Input extends FieldValues, Output>({
     }
   }
 
+  function submitForm(): Promise<void> {
+    setRequestError(undefined)
+    return form.handleSubmit(saveValues)()
+  }
+
   return (
     <FormProvider {...form}>
-      <ScrollBody contentStyle={styles.fields}>{children}</ScrollBody>
+      <FormBody>{children}</FormBody>
       <Footer>
         {Object.keys(errors).length > 0 && (
           <Notice tone="error" message={t("common.form.invalid")} />
@@ -108,7 +111,7 @@ export function Form<Input extends FieldValues, Output>({
         <Button
           label={submitLabel}
           isLoading={isSubmitting}
-          onPress={form.handleSubmit(saveValues)}
+          onPress={submitForm}
         />
       </Footer>
       {blockedAction && (
@@ -124,7 +127,3 @@ export function Form<Input extends FieldValues, Output>({
     </FormProvider>
   )
 }
-
-const styles = StyleSheet.create({
-  fields: { gap: spacing.lg, paddingTop: spacing.lg },
-})

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react"
 import { useController } from "react-hook-form"
 
+import { useScrollOnFocus } from "./FormBody"
 import { SelectField, type SelectFieldProps } from "./SelectField"
 
 type FormSelectFieldProps = Omit<
@@ -18,8 +19,10 @@ export function FormSelectField({
   const { field, fieldState } = useController<Record<string, string | null>>({
     name,
   })
+  const ref = useScrollOnFocus(field.ref)
   return (
     <SelectField
+      ref={ref}
       value={field.value}
       onChange={field.onChange}
       error={fieldState.error?.message}

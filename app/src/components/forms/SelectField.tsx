@@ -5,13 +5,15 @@ import type { Option } from "components/sheets/OptionListSheet"
 import { OptionSheet } from "components/sheets/OptionSheet"
 import { useDisclosure } from "hooks/useDisclosure"
 import ChevronDown from "lucide-react-native/icons/chevron-down"
-import type { ReactElement } from "react"
+import type { ReactElement, Ref } from "react"
 import { useTranslation } from "react-i18next"
+import type { View } from "react-native"
 import { layout } from "styles/layout"
 
 import { Field, type FieldProps, fieldStyles } from "./Field"
 
 export type SelectFieldProps<Value> = FieldProps & {
+  ref?: Ref<View>
   options: readonly Option<Value>[]
   value: Value | undefined
   onChange: (value: Value) => void

@@ -1,5 +1,11 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from "react"
-import { StyleSheet, TextInput, type TextInputProps, View } from "react-native"
+import {
+  type BlurEvent,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+} from "react-native"
 import { colors, MAX_FONT_SCALE, spacing } from "styles/tokens"
 import { fonts } from "styles/typography"
 
@@ -11,6 +17,8 @@ export type TextFieldProps = FieldProps &
     /** Inside the box, such as an icon or "R$". */
     leading?: ReactNode
     trailing?: ReactNode
+    /** Returns the standard form of the typed text, or null to keep it. */
+    formatOnBlur?: (text: string) => string | null
   }
 
 /** With `isLabelHidden`, it is a filled box whose placeholder is the label. */
@@ -21,11 +29,22 @@ export function TextField({
   error,
   leading,
   trailing,
+  formatOnBlur,
   onBlur,
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false)
+
+  function handleBlur(event: BlurEvent): void {
+    setIsFocused(false)
+    const formattedText = formatOnBlur?.(inputProps.value ?? "")
+    if (formattedText) {
+      inputProps.onChangeText?.(formattedText)
+    }
+    onBlur?.(event)
+  }
+
   return (
     <Field
       label={label}
@@ -49,10 +68,7 @@ export function TextField({
           cursorColor={colors.primary}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           onFocus={() => setIsFocused(true)}
-          onBlur={(event) => {
-            setIsFocused(false)
-            onBlur?.(event)
-          }}
+          onBlur={handleBlur}
           style={[styles.input, style]}
           {...inputProps}
         />

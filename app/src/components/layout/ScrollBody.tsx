@@ -1,5 +1,5 @@
 import { useRefreshControl } from "components/lists/useRefreshControl"
-import type { ReactElement, ReactNode } from "react"
+import type { ReactElement, ReactNode, Ref } from "react"
 import {
   ScrollView,
   type StyleProp,
@@ -9,6 +9,7 @@ import {
 import { spacing } from "styles/tokens"
 
 type ScrollBodyProps = {
+  ref?: Ref<ScrollView>
   children: ReactNode
   /** Enables pull to refresh. */
   onRefresh?: () => unknown
@@ -17,6 +18,7 @@ type ScrollBodyProps = {
 
 /** A screen's scrolling content, inside the gutter and evenly spaced. */
 export function ScrollBody({
+  ref,
   children,
   onRefresh,
   contentStyle,
@@ -24,6 +26,7 @@ export function ScrollBody({
   const refreshControl = useRefreshControl(onRefresh)
   return (
     <ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, contentStyle]}

@@ -26,6 +26,7 @@ export type Option<Value> = {
 
 type OptionListSheetProps<Value> = {
   title: string
+  subtitle?: string
   role: "radio" | "checkbox"
   options: readonly Option<Value>[]
   /** The source of `options`, whose skeleton or error shows until they arrive. */

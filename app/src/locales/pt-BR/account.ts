@@ -32,7 +32,7 @@ export const account = {
     message: "Você pode trocar depois, no seu perfil.",
     noAccessTitle: "Sem acesso a empresas",
     noAccessMessage:
-      "O acesso é concedido pela sua empresa. Fale com o seu administrador.",
+      "O acesso é concedido pela sua empresa. Peça ao seu administrador que cadastre o e-mail {{email}}.",
   },
   signOut: {
     action: "Sair",

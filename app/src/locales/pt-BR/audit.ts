@@ -3,7 +3,8 @@ export const audit = {
   search: "Buscar nome, campo ou valor",
   kindFilter: "Tipo",
   byUser: "{{summary}} por {{userName}}",
-  changedFrom: "de {{oldValue}} para",
+  changedFrom: "de",
+  changedTo: "para",
   noValue: "(em branco)",
   kinds: {
     settings: "Ajustes",

@@ -37,6 +37,7 @@ export const common = {
   },
   errors: {
     loadFailed: "Não foi possível carregar",
+    notFound: "Não encontrado",
     textTooLong: "O texto tem {{length}} caracteres. O limite é {{limit}}.",
     timeout: "O servidor demorou a responder. Tente novamente.",
     unexpected: "Ocorreu um erro inesperado. Tente novamente.",

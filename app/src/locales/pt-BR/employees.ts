@@ -2,7 +2,7 @@ export const employees = {
   title: "Funcionários",
   add: "Adicionar",
   import: "Importar",
-  startWithImport: "Começar pela planilha do RH",
+  startWithImport: "Começar pela planilha",
   inactive: "Desativado",
   count_zero: "0 funcionários",
   count_one: "1 funcionário",

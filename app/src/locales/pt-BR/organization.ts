@@ -2,6 +2,7 @@ export const organization = {
   title: "Equipes e frentes",
   search: "Buscar frente ou equipe",
   inactiveSection: "Desativadas",
+  frontCount: "{{frontCount}} frentes",
   deactivate: "Desativar",
   reactivate: "Reativar",
   noFronts: {
@@ -117,6 +118,7 @@ export const organization = {
     saved: "Restaurante salvo",
     name: "Nome do restaurante",
     phone: "Telefone (opcional)",
+    phonePlaceholder: "(00) 00000-0000",
     phoneHint: "Para o supervisor ligar se houver um problema.",
     fronts: "Frentes atendidas",
     frontsHint:

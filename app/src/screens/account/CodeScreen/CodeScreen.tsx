@@ -2,6 +2,7 @@ import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from "@matula/domain/auth/schemas"
 import { StackActions, useNavigation } from "@react-navigation/native"
 import { Button } from "components/controls/Button"
 import { Text } from "components/display/Text"
+import { RequestErrorNotice } from "components/feedback/RequestErrorNotice"
 import { showErrorToast } from "components/feedback/toasts"
 import { TextField } from "components/forms/TextField"
 import { Footer } from "components/layout/Footer"
@@ -10,7 +11,7 @@ import { StackScreen } from "components/layout/StackScreen"
 import { type ReactElement, useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { useVerifyCodeMutation } from "services/api/auth"
-import { getErrorMessage, hasErrorCode } from "services/http/errors"
+import { hasErrorCode } from "services/http/errors"
 import { useAppDispatch, useAppSelector } from "store/hooks"
 import { signIn } from "store/session/thunks"
 
@@ -24,6 +25,7 @@ export function CodeScreen(): ReactElement {
   const email = useAppSelector((state) => state.session.signInEmail)
   const [code, setCode] = useState("")
   const [verifyCode, { isLoading, error }] = useVerifyCodeMutation()
+  const isCodeInvalid = hasErrorCode(error, "invalid_code")
 
   // The screen's URL can be opened before any e-mail is typed.
   useEffect(() => {
@@ -68,7 +70,7 @@ export function CodeScreen(): ReactElement {
         <TextField
           label={t("account.code.label")}
           hint={t("account.code.hint")}
-          error={error && getErrorMessage(error)}
+          error={isCodeInvalid ? error.message : undefined}
           value={code}
           onChangeText={changeCode}
           autoFocus
@@ -80,6 +82,7 @@ export function CodeScreen(): ReactElement {
         <ResendButton email={email} />
       </ScrollBody>
       <Footer>
+        {!isCodeInvalid && <RequestErrorNotice error={error} />}
         <Button
           label={
             hasErrorCode(error, "no_response")

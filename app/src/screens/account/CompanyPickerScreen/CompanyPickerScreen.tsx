@@ -6,6 +6,7 @@ import { Footer } from "components/layout/Footer"
 import { Screen } from "components/layout/Screen"
 import { ScrollBody } from "components/layout/ScrollBody"
 import { ListRow } from "components/lists/ListRow"
+import { useCurrentUser } from "hooks/useCurrentUser"
 import BuildingComplex from "lucide-react-native/icons/building-complex"
 import Layers from "lucide-react-native/icons/layers"
 import type { ReactElement } from "react"
@@ -20,6 +21,7 @@ import { styles } from "./styles"
 export function CompanyPickerScreen(): ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
+  const { email } = useCurrentUser()
   const options = useAppSelector(selectCompanyOptions)
   const hasAccess = options.length > 0
 
@@ -36,7 +38,7 @@ export function CompanyPickerScreen(): ReactElement {
           <Text color="textSecondary">
             {hasAccess
               ? t("account.companyPicker.message")
-              : t("account.companyPicker.noAccessMessage")}
+              : t("account.companyPicker.noAccessMessage", { email })}
           </Text>
         </View>
         <View>

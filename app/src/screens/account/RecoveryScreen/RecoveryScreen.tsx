@@ -10,6 +10,8 @@ import { useTranslation } from "react-i18next"
 import { api } from "services/api/api"
 import { useAppDispatch } from "store/hooks"
 
+import { styles } from "./styles"
+
 /** Replaces the app after a render error. Drafts are in the store and survive. */
 export function RecoveryScreen({
   resetErrorBoundary,
@@ -25,7 +27,7 @@ export function RecoveryScreen({
 
   return (
     <Screen>
-      <ScrollBody>
+      <ScrollBody contentStyle={styles.content}>
         <EmptyState
           icon={TriangleAlert}
           tone="warning"

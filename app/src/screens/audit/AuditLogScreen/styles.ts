@@ -10,6 +10,8 @@ export const styles = StyleSheet.create({
   },
   badge: { padding: spacing.sm, borderRadius: radii.pill },
   heading: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
+  values: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs },
+  value: { maxWidth: "100%" },
   fields: {
     paddingLeft: spacing.sm,
     borderLeftWidth: 2,

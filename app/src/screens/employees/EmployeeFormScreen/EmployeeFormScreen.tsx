@@ -30,6 +30,14 @@ export function EmployeeFormScreen({
   const teamsQuery = useListTeamsQuery({ companyId: [companyId] })
   const loadedTeams = teamsQuery.currentData
 
+  /** The employee's request may have failed together with that of the teams. */
+  function refetchQueries(): Promise<unknown> {
+    return Promise.all([
+      teamsQuery.refetch(),
+      employeeQuery.isError && employeeQuery.refetch(),
+    ])
+  }
+
   function renderNewForm(teams: Team[]): ReactElement {
     if (teams.some((team) => team.active)) {
       return <EmployeeForm teams={teams} initialTeamId={teamId} />
@@ -63,7 +71,9 @@ export function EmployeeFormScreen({
           )}
         </QueryContent>
       ) : (
-        <QueryContent query={teamsQuery}>{renderNewForm}</QueryContent>
+        <QueryContent query={{ ...teamsQuery, refetch: refetchQueries }}>
+          {renderNewForm}
+        </QueryContent>
       )}
     </StackScreen>
   )

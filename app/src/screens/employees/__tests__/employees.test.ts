@@ -81,6 +81,26 @@ describe("the list", () => {
     const request = api.history.findLast(({ url }) => url === "/employees")
     expect(request?.params).toMatchObject({ active: false, searchText: "joao" })
   })
+
+  it("keeps the previous rows, disabled, while a search loads", async () => {
+    const { api } = await renderEmployees()
+    api.onGet("/employees").reply(() => new Promise(() => {}))
+
+    await typeText("Buscar nome ou matrícula", "joao")
+    await advanceTime(400)
+
+    expect(screen.getByRole("button", { name: /Adriana/ })).toBeDisabled()
+  })
+
+  it("replaces the previous rows with the error of a failed search", async () => {
+    const { api } = await renderEmployees()
+    api.onGet("/employees").networkError()
+
+    await typeText("Buscar nome ou matrícula", "joao")
+
+    expect(await screen.findByText("Tentar novamente")).toBeOnTheScreen()
+    expect(screen.queryByText(/Adriana/)).not.toBeOnTheScreen()
+  })
 })
 
 describe("the selection", () => {
@@ -185,6 +205,30 @@ describe("the form", () => {
 
     expect(screen.getByText(message)).toBeOnTheScreen()
     expect(screen.getByLabelText("Matrícula")).toHaveDisplayValue("00900")
+  })
+
+  it("removes the error of a failed save at the next attempt", async () => {
+    const { api } = await renderEmployees()
+    api.onPatch(ADRIANA_PATH).networkError()
+    await pressButton(/Adriana/)
+    await pressButton("Salvar")
+    await typeText("Nome completo", "")
+
+    await pressButton("Salvar")
+
+    expect(screen.queryByText(/não respondeu/)).not.toBeOnTheScreen()
+  })
+
+  it("offers no retry for an employee that does not exist", async () => {
+    const { api } = await renderEmployees()
+    api
+      .onGet(ADRIANA_PATH)
+      .reply(404, { code: "not_found", message: "", details: {} })
+
+    await pressButton(/Adriana/)
+
+    expect(await screen.findByText("Não encontrado")).toBeOnTheScreen()
+    expect(screen.queryByText("Tentar novamente")).not.toBeOnTheScreen()
   })
 
   it("saves an edited name", async () => {

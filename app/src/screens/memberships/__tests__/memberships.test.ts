@@ -2,6 +2,7 @@ import type { Membership } from "@matula/domain/memberships/schemas"
 import { screen } from "@testing-library/react-native"
 import { pressButton, pressControl, typeText } from "testing/actions"
 import { createFakeApi, listRequestBodies } from "testing/createFakeApi"
+import { farmFront, farmSupplier } from "testing/organization"
 import {
   buildId,
   buildMembership,
@@ -34,20 +35,9 @@ const supervisor: Membership = {
 
 async function openUsersTab() {
   const api = createFakeApi()
-  const record = { companyId: ids.company, active: true }
   api.onGet("/memberships").reply(200, buildPage([admin, supervisor]))
-  api
-    .onGet("/fronts")
-    .reply(
-      200,
-      buildPage([{ ...record, id: ids.front, name: "Fazenda Boa Vista" }])
-    )
-  api
-    .onGet("/suppliers")
-    .reply(
-      200,
-      buildPage([{ ...record, id: ids.supplier, name: "Cantina do Cerrado" }])
-    )
+  api.onGet("/fronts").reply(200, buildPage([farmFront]))
+  api.onGet("/suppliers").reply(200, buildPage([farmSupplier]))
   api
     .onGet("/teams")
     .reply(200, buildPage([buildTeam({ supervisorUserId: supervisor.userId })]))
@@ -71,7 +61,7 @@ async function fillNewAccess(roleName: RegExp) {
 
 async function chooseSupplier() {
   await pressButton(/^Restaurante: /)
-  await pressControl("radio", "Cantina do Cerrado")
+  await pressControl("radio", "Cantina do Cerrado Fazenda Boa Vista")
 }
 
 it("finds a user by a name typed without accents", async () => {
@@ -177,6 +167,19 @@ it("returns to the list after a removal, even from an edited form", async () => 
   await pressButton("Remover")
 
   expect(await screen.findByText("Só você tem acesso")).toBeOnTheScreen()
+})
+
+it("reports the removal of an access that was already removed", async () => {
+  const { api } = await openUsersTab()
+  await pressButton(/Sônia Prado/)
+  api
+    .onDelete(`/memberships/${supervisor.id}`)
+    .reply(404, { code: "not_found", message: "", details: {} })
+
+  await pressButton("Remover acesso")
+  await pressButton("Remover")
+
+  expect(await screen.findByText("Acesso removido")).toBeOnTheScreen()
 })
 
 it("does not offer to remove the only administrator", async () => {

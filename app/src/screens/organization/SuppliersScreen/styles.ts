@@ -3,5 +3,4 @@ import { spacing } from "styles/tokens"
 
 export const styles = StyleSheet.create({
   heading: { paddingTop: spacing.md, paddingBottom: spacing.xs },
-  hint: { paddingTop: spacing.lg },
 })

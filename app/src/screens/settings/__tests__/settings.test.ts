@@ -1,5 +1,6 @@
 import type { Settings } from "@matula/domain/settings/schemas"
 import { fireEvent, screen } from "@testing-library/react-native"
+import { ScrollView, View } from "react-native"
 import {
   pressButton,
   pressControl,
@@ -166,4 +167,18 @@ describe("when another administrator saves during an edit", () => {
 
     expect(screen.getByText("Descartar alterações?")).toBeOnTheScreen()
   })
+})
+
+it("scrolls to an invalid field that has no text input", async () => {
+  await openSettingsForm(/^Escritório/)
+  jest
+    .mocked(View.prototype.measureLayout)
+    .mockImplementationOnce((_ancestor, onSuccess) =>
+      onSuccess(0, 240, 328, 56)
+    )
+  await pressControl("checkbox", "Almoço")
+
+  await pressButton("Salvar")
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 240 })
 })

@@ -1,4 +1,5 @@
 import { Field, type FieldProps } from "components/forms/Field"
+import { useScrollOnFocus } from "components/forms/FormBody"
 import { SelectionRow } from "components/lists/SelectionRow"
 import type { Option } from "components/sheets/OptionListSheet"
 import xor from "lodash/xor"
@@ -21,8 +22,9 @@ export function CheckboxListField({
   const { field, fieldState } = useController<Record<string, string[]>>({
     name,
   })
+  const ref = useScrollOnFocus(field.ref)
   return (
-    <Field label={label} error={fieldState.error?.message}>
+    <Field ref={ref} label={label} error={fieldState.error?.message}>
       <View role="group" aria-label={label}>
         {options.map((option) => (
           <SelectionRow

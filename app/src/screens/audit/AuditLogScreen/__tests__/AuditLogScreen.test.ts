@@ -34,7 +34,8 @@ it("shows who changed a field, and its old and new values", async () => {
   expect(
     screen.getByText("Equipe alterada por Paula Azevedo")
   ).toBeOnTheScreen()
-  expect(screen.getByText("de Rosana para (em branco)")).toBeOnTheScreen()
+  expect(screen.getByText("de Rosana")).toBeOnTheScreen()
+  expect(screen.getByText("para (em branco)")).toBeOnTheScreen()
 })
 
 it("dates an entry in São Paulo's time zone", async () => {

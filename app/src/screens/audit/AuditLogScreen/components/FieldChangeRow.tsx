@@ -16,14 +16,17 @@ export function FieldChangeRow({
   return (
     <View style={styles.fields}>
       <Caption color="text">{change.label}</Caption>
-      <Caption>
-        {t("audit.changedFrom", {
-          oldValue: change.oldValue ?? t("audit.noValue"),
-        })}{" "}
-        <Text variant="captionStrong">
-          {change.newValue ?? t("audit.noValue")}
-        </Text>
-      </Caption>
+      <View style={styles.values}>
+        <Caption style={styles.value}>
+          {t("audit.changedFrom")} {change.oldValue ?? t("audit.noValue")}
+        </Caption>
+        <Caption style={styles.value}>
+          {t("audit.changedTo")}{" "}
+          <Text variant="captionStrong">
+            {change.newValue ?? t("audit.noValue")}
+          </Text>
+        </Caption>
+      </View>
     </View>
   )
 }

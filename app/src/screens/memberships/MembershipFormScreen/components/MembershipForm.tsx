@@ -149,6 +149,7 @@ export function MembershipForm({
       )}
       {role === "restaurant" && (
         <SupplierField
+          fronts={organization.fronts}
           suppliers={organization.suppliers.filter(
             ({ id, active }) => active || id === values.supplierId
           )}
@@ -157,7 +158,7 @@ export function MembershipForm({
       {role && role !== "admin" && (
         <FrontsField
           name="frontIds"
-          companyId={organization.companyId}
+          fronts={organization.fronts}
           label={t("memberships.form.fronts")}
         />
       )}

@@ -7,6 +7,7 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useRemoveMembershipMutation } from "services/api/memberships"
 import type { Organization } from "services/api/organization"
+import { hasErrorCode } from "services/http/errors"
 
 import { hasOtherAdministrator } from "../hasOtherAdministrator"
 import { UnassignedTeamsNotice } from "./UnassignedTeamsNotice"
@@ -29,6 +30,15 @@ export function RemoveMembershipButton({
     ? undefined
     : membershipErrors.last_administrator.formatMessage({ membershipId })
 
+  async function removeAccess(): Promise<void> {
+    const { error } = await removeMembership(membershipId)
+    // A retry after a lost response finds the membership already removed.
+    if (error && !hasErrorCode(error, "not_found")) {
+      throw error
+    }
+    onRemoved()
+  }
+
   return (
     <DestructiveButton
       icon={UserX}
@@ -40,7 +50,7 @@ export function RemoveMembershipButton({
         confirmLabel: t("memberships.removal.confirm"),
       }}
       successMessage={t("memberships.removal.removed")}
-      onConfirm={() => removeMembership(membershipId).unwrap().then(onRemoved)}
+      onConfirm={removeAccess}
     >
       <UnassignedTeamsNotice teams={teams} userId={userId} newAccess={null} />
     </DestructiveButton>

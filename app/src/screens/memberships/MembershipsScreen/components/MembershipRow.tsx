@@ -1,11 +1,11 @@
 import type { Role } from "@matula/domain/access/roles"
 import { roleLabels } from "@matula/domain/format/labels"
-import { formatFronts } from "@matula/domain/fronts/formatFronts"
 import type { Membership } from "@matula/domain/memberships/schemas"
 import { useNavigation } from "@react-navigation/native"
 import { Caption } from "components/display/Caption"
 import { Tag } from "components/display/Tag"
 import { ListRow } from "components/lists/ListRow"
+import { summarizeFronts } from "components/organization/summarizeFronts"
 import { useCurrentUser } from "hooks/useCurrentUser"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
@@ -31,7 +31,7 @@ function formatScope(
   const supplier = suppliers.find(({ id }) => id === supplierId)
   return supplier && frontIds.length === 0
     ? supplier.name
-    : joinDetails(supplier?.name, formatFronts(frontIds, fronts))
+    : joinDetails(supplier?.name, summarizeFronts(frontIds, fronts))
 }
 
 export function MembershipRow({

@@ -1,4 +1,3 @@
-import { formatFronts } from "@matula/domain/fronts/formatFronts"
 import type { Front } from "@matula/domain/fronts/schemas"
 import { useNavigation } from "@react-navigation/native"
 import { TextButton } from "components/controls/TextButton"
@@ -6,6 +5,7 @@ import { Avatar } from "components/display/Avatar"
 import { Notice } from "components/feedback/Notice"
 import { Field } from "components/forms/Field"
 import { ListRow } from "components/lists/ListRow"
+import { summarizeFronts } from "components/organization/summarizeFronts"
 import Plus from "lucide-react-native/icons/plus"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
@@ -37,7 +37,7 @@ export function RestaurantUsers({
           title={name}
           subtitle={joinDetails(
             email,
-            frontIds.length > 0 && formatFronts(frontIds, fronts)
+            frontIds.length > 0 && summarizeFronts(frontIds, fronts)
           )}
           onPress={() =>
             navigation.navigate("MembershipForm", { membershipId: id })

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
+import { parsePhone } from "@matula/domain/suppliers/parsePhone"
 import type { Supplier, SupplierFields } from "@matula/domain/suppliers/schemas"
 import { Form } from "components/forms/Form"
 import { FormTextField } from "components/forms/FormTextField"
@@ -82,16 +83,17 @@ export function SupplierForm({
       <FormTextField
         name="phone"
         label={t("organization.supplier.phone")}
-        placeholder="(00) 00000-0000"
+        placeholder={t("organization.supplier.phonePlaceholder")}
         hint={t("organization.supplier.phoneHint")}
         inputMode="tel"
+        formatOnBlur={parsePhone}
       />
       {supplier?.active && (
         <RestaurantUsers supplier={supplier} fronts={fronts} />
       )}
       <FrontsField
         name="frontIds"
-        companyId={companyId}
+        fronts={fronts}
         label={t("organization.supplier.fronts")}
         hint={t("organization.supplier.frontsHint")}
       />

@@ -1,9 +1,9 @@
-import { formatFronts } from "@matula/domain/fronts/formatFronts"
 import type { Front } from "@matula/domain/fronts/schemas"
 import type { Supplier } from "@matula/domain/suppliers/schemas"
 import { TextButton } from "components/controls/TextButton"
 import { showErrorToast, showSuccessToast } from "components/feedback/toasts"
 import { ListRow } from "components/lists/ListRow"
+import { summarizeFronts } from "components/organization/summarizeFronts"
 import Plus from "lucide-react-native/icons/plus"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
@@ -41,7 +41,7 @@ export function OtherSupplierRow({
   return (
     <ListRow
       title={name}
-      subtitle={formatFronts(frontIds, fronts)}
+      subtitle={summarizeFronts(frontIds, fronts)}
       trailing={
         <TextButton
           icon={Plus}

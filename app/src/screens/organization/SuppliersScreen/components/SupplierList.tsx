@@ -63,6 +63,9 @@ export function SupplierList({
               <SectionTitle
                 title={t(`organization.suppliers.sections.${section}`)}
               />
+              {section === "serving" && (
+                <Caption>{t("organization.suppliers.frontHint")}</Caption>
+              )}
             </View>
           )}
           {front && section === "others" ? (
@@ -81,13 +84,6 @@ export function SupplierList({
         </>
       )}
       onRefresh={onRefresh}
-      ListFooterComponent={
-        rows.some((row) => row.section === "serving") ? (
-          <Caption style={styles.hint}>
-            {t("organization.suppliers.frontHint")}
-          </Caption>
-        ) : null
-      }
       ListEmptyComponent={
         <EmptyState
           icon={Store}

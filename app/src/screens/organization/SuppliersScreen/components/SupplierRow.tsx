@@ -1,9 +1,9 @@
-import { formatFronts } from "@matula/domain/fronts/formatFronts"
 import type { Front } from "@matula/domain/fronts/schemas"
 import { selectAvailableSuppliers } from "@matula/domain/suppliers/selectAvailableSuppliers"
 import { useNavigation } from "@react-navigation/native"
 import { Tag } from "components/display/Tag"
 import { ListRow } from "components/lists/ListRow"
+import { summarizeFronts } from "components/organization/summarizeFronts"
 import Check from "lucide-react-native/icons/check"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import type { ReactElement } from "react"
@@ -57,7 +57,7 @@ export function SupplierRow({
       title={supplier.name}
       titleColor={supplier.active ? "text" : "textSecondary"}
       subtitle={joinDetails(
-        formatFronts(supplier.frontIds, fronts),
+        summarizeFronts(supplier.frontIds, fronts),
         supplier.pricesCents && t("organization.suppliers.ownPrices")
       )}
       onPress={() =>

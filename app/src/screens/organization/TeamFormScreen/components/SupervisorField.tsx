@@ -10,11 +10,13 @@ type SupervisorFieldProps = {
   /** Those who are valid in the selected front. */
   supervisors: Membership[]
   memberships: Membership[]
+  isFrontSelected: boolean
 }
 
 export function SupervisorField({
   supervisors,
   memberships,
+  isFrontSelected,
 }: SupervisorFieldProps): ReactElement {
   const { t } = useTranslation()
   const { field, fieldState } = useController<TeamFields, "supervisorUserId">({
@@ -41,9 +43,9 @@ export function SupervisorField({
         onChange={field.onChange}
         error={fieldState.error?.message}
         hint={
-          supervisors.length > 0
-            ? t("organization.team.supervisorHint")
-            : t("organization.team.noSupervisorsHint")
+          isFrontSelected && supervisors.length === 0
+            ? t("organization.team.noSupervisorsHint")
+            : t("organization.team.supervisorHint")
         }
       />
       {selectedUser && !isValid && (

@@ -128,7 +128,11 @@ export function TeamForm({
             : undefined
         }
       />
-      <SupervisorField supervisors={supervisors} memberships={memberships} />
+      <SupervisorField
+        supervisors={supervisors}
+        memberships={memberships}
+        isFrontSelected={frontId !== ""}
+      />
       {team?.active && (
         <DeactivateButton
           kind="team"
