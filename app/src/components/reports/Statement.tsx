@@ -1,6 +1,4 @@
-import type { SupplierStatement } from "@matula/domain/reports/schemas"
 import { groupStatementLines } from "@matula/domain/reports/statement"
-import { Notice } from "components/feedback/Notice"
 import { QueryContent } from "components/feedback/QueryContent"
 import { List } from "components/lists/List"
 import type { ReactElement } from "react"
@@ -9,31 +7,12 @@ import { StyleSheet, View } from "react-native"
 import { useGetSupplierStatementQuery } from "services/api/reports"
 import { spacing } from "styles/tokens"
 
+import { CancelledOrdersNotice } from "./CancelledOrdersNotice"
 import { CostSummary } from "./CostSummary"
 import { EmptyReport } from "./EmptyReport"
 import { ReportFilterBar } from "./ReportFilterBar"
 import { StatementGroupView } from "./StatementGroupView"
-import { useOpenReportOrders } from "./useOpenReportOrders"
 import { useReportFilters } from "./useReportFilters"
-
-function CancelledOrdersNotice({
-  cancelledOrderCount,
-}: Pick<SupplierStatement, "cancelledOrderCount">): ReactElement | null {
-  const { t } = useTranslation()
-  const openOrders = useOpenReportOrders()
-  if (cancelledOrderCount === 0) {
-    return null
-  }
-  return (
-    <Notice
-      tone="neutral"
-      message={t("reports.statement.cancelled", { count: cancelledOrderCount })}
-      onPress={() =>
-        openOrders(t("reports.cancelledOrders"), { status: ["cancelled"] })
-      }
-    />
-  )
-}
 
 /** The supplier statement and its filters, for the company and the restaurant. */
 export function Statement(): ReactElement {
@@ -59,7 +38,7 @@ export function Statement(): ReactElement {
             ListEmptyComponent={EmptyReport}
             ListFooterComponent={
               <CancelledOrdersNotice
-                cancelledOrderCount={statement.cancelledOrderCount}
+                orderCount={statement.cancelledOrderCount}
               />
             }
           />

@@ -16,6 +16,9 @@ export const reports = {
   pickedUpOrders: "Retirados",
   notPickedUpOrders: "Não retirados",
   cancelledOrders: "Cancelados",
+  cancelledNotice_one: "1 pedido cancelado não entra no custo",
+  cancelledNotice_other:
+    "{{count, number}} pedidos cancelados não entram no custo",
   empty: {
     title: "Nenhum pedido no período",
     message: "Escolha outro período ou outros filtros.",
@@ -63,9 +66,6 @@ export const reports = {
     linkDescription: "Confira a fatura, preço por preço",
     subtotal: "Subtotal {{label}}",
     showNotPickedUp: "Ver os pedidos não retirados",
-    cancelled_one: "1 pedido cancelado não entra na medição",
-    cancelled_other:
-      "{{count, number}} pedidos cancelados não entram na medição",
   },
   export: {
     title: "Exportar",

@@ -8,7 +8,7 @@ export const styles = StyleSheet.create({
     inset: 0,
     backgroundColor: colors.text,
   },
-  notices: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  notices: { gap: spacing.sm, padding: spacing.gutter },
   controls: {
     height: 128,
     flexDirection: "row",

@@ -39,7 +39,11 @@ export function BreakdownScreen({
           {(report) => (
             <>
               <List
-                data={listBreakdownItems(report, breakdown)}
+                data={
+                  report.orderCount > 0
+                    ? listBreakdownItems(report, breakdown)
+                    : []
+                }
                 keyExtractor={(item) => item.id}
                 renderItem={({ item }) => <BreakdownRow item={item} />}
                 onRefresh={query.refetch}

@@ -32,6 +32,23 @@ describe("summary", () => {
     ).toBeOnTheScreen()
   })
 
+  it("leads to the orders of a period that has only cancelled ones", async () => {
+    const report = { ...buildReport(), orderCount: 0, cancelledOrderCount: 2 }
+    const { api } = await openReports(createReportApi(report))
+
+    await pressButton("2 pedidos cancelados não entram no custo")
+
+    expect(getLastParams(api, "/orders").status).toEqual(["cancelled"])
+  })
+
+  it("leaves the days after today out of the daily average", async () => {
+    await openReports(createReportApi(buildReport("2027-01-01", "2027-01-31")))
+
+    expect(
+      await screen.findByLabelText("Média/dia até hoje: R$ 52,38")
+    ).toBeOnTheScreen()
+  })
+
   it("opens from a supervisor's Orders tab", async () => {
     await renderApp({ role: "supervisor", api: createReportApi() })
     await pressControl("tab", "Pedidos")

@@ -40,17 +40,18 @@ const periodTotals = {
   cancelledOrderCount: 0,
 }
 
-export function buildReport(startDate = "2027-01-01"): Report {
+export function buildReport(
+  startDate = "2027-01-01",
+  endDate = "2027-01-08"
+): Report {
   return {
     ...periodTotals,
     previousTotalCents: 83800,
-    byDay: listPeriodDates({ startDate, endDate: "2027-01-08" }).map(
-      (serviceDate) => ({
-        ...(totalsByDate[serviceDate] ?? buildLunchTotals(0, 0)),
-        ...noIce,
-        serviceDate,
-      })
-    ),
+    byDay: listPeriodDates({ startDate, endDate }).map((serviceDate) => ({
+      ...(totalsByDate[serviceDate] ?? buildLunchTotals(0, 0)),
+      ...noIce,
+      serviceDate,
+    })),
     byType: [{ ...totals, type: "office" }],
     byCompany: [{ ...totals, id: ids.company, name: company.companyName }],
     byFront: [{ ...totals, ...company, id: ids.front, name: "Sede" }],

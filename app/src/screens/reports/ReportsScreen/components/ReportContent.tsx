@@ -4,6 +4,7 @@ import type { Report } from "@matula/domain/reports/schemas"
 import { QueryContent } from "components/feedback/QueryContent"
 import { ScrollBody } from "components/layout/ScrollBody"
 import { SupplierComplianceSection } from "components/ratings/SupplierComplianceSection"
+import { CancelledOrdersNotice } from "components/reports/CancelledOrdersNotice"
 import { CostSummary } from "components/reports/CostSummary"
 import { EmptyReport } from "components/reports/EmptyReport"
 import { ReportFilterBar } from "components/reports/ReportFilterBar"
@@ -29,8 +30,13 @@ export function ReportContent(): ReactElement {
   const [table, setTable] = useState<ReportTable>("day")
 
   function renderSections(report: Report): ReactElement {
-    if (report.orderCount + report.cancelledOrderCount === 0) {
-      return <EmptyReport />
+    if (report.orderCount === 0) {
+      return (
+        <>
+          <EmptyReport />
+          <CancelledOrdersNotice orderCount={report.cancelledOrderCount} />
+        </>
+      )
     }
     return (
       <>
