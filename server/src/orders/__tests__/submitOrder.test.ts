@@ -95,6 +95,10 @@ it.each([
     "O pedido pode ser feito com até 60 dias de antecedência.",
     { serviceDate: "2027-03-10" },
   ],
+  [
+    "A mesma pessoa aparece mais de uma vez no pedido.",
+    { employeeIds: Array(2).fill(randomUUID()) },
+  ],
   ["Informe uma data válida.", { serviceDate: "2027-02-30" }],
   ["Informe um horário entre 00:00 e 23:59.", { requestedTime: "24:00" }],
   ["O texto pode ter até 500 caracteres.", { note: "a".repeat(501) }],

@@ -69,6 +69,22 @@ it("attaches the photos in the submitted order", async () => {
   expect(response.json().photos).toEqual([secondPhoto, firstPhoto])
 })
 
+it.each([
+  [true, 1],
+  [false, 2],
+])(
+  "lists ?hasRating=%s as order %i once the first is rated",
+  async (hasRating, orderNumber) => {
+    const { company, supervisor, order } = await createPickedUpOrder()
+    await createTestOrder(company, { type: "dinner" })
+
+    await rateOrder(supervisor, order)
+
+    const response = await supervisor.get(`/orders?hasRating=${hasRating}`)
+    expect(response.json().items).toMatchObject([{ orderNumber, hasRating }])
+  }
+)
+
 it("sends rating.created to the restaurant", async () => {
   const { company, supervisor, order } = await createPickedUpOrder()
   const feed = await subscribeToEvents(company.restaurant)
