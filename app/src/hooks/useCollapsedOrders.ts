@@ -5,7 +5,7 @@ import {
   useListOrdersInfiniteQuery,
 } from "services/api/orders"
 
-type CollapsedOrders = {
+export type CollapsedOrders = {
   orders: OrderSummary[]
   hasNextPage: boolean
   isExpanded: boolean

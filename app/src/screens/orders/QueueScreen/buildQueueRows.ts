@@ -8,7 +8,7 @@ type Section = (typeof TODAY_SECTIONS)[number] | "upcoming"
 export type QueueRow =
   | { kind: "heading"; key: Section; orderCount: number }
   | { kind: "order"; key: string; order: OrderSummary }
-  | { kind: "emptyToday" | "earlierToggle"; key: string }
+  | { kind: "emptyToday"; key: string }
 
 export function toOrderRows(orders: OrderSummary[]): QueueRow[] {
   return orders.map((order) => ({ kind: "order", key: order.id, order }))

@@ -1,11 +1,10 @@
 import type { OrderSummary } from "@matula/domain/orders/schemas"
 import { UNFINISHED_STATUSES } from "@matula/domain/orders/status"
 import { addCalendarDays } from "@matula/domain/time/calendar"
-import { ExpandButton } from "components/controls/ExpandButton"
 import { SectionTitle } from "components/display/SectionTitle"
 import { EmptyState } from "components/feedback/EmptyState"
 import { NotificationNotice } from "components/feedback/NotificationNotice"
-import { List } from "components/lists/List"
+import { ListWithCollapsedOrders } from "components/orders/ListWithCollapsedOrders"
 import { usePressGuard } from "components/orders/usePressGuard"
 import { useClock } from "hooks/useClock"
 import { useCollapsedOrders } from "hooks/useCollapsedOrders"
@@ -48,15 +47,10 @@ export function QueueList({
     companyIds.includes(order.companyId)
   )
   const rows = buildQueueRows(orders, today)
-  if (earlier.orders.length > 0) {
-    rows.push({ kind: "earlierToggle", key: "earlierToggle" })
-  }
-  if (earlier.isExpanded) {
-    rows.push(...toOrderRows(earlier.orders))
-  }
-
+  const earlierRows = toOrderRows(earlier.orders)
+  const visibleRows = earlier.isExpanded ? [...rows, ...earlierRows] : rows
   const pressGuardStyle = usePressGuard(
-    rows
+    visibleRows
       .map((row) => (row.kind === "order" ? row.key + row.order.status : ""))
       .join("")
   )
@@ -88,26 +82,18 @@ export function QueueList({
             message={t("queue.empty.message")}
           />
         )
-      case "earlierToggle":
-        return (
-          <ExpandButton
-            label={joinDetails(t("queue.sections.earlier"), earlierCount)}
-            isExpanded={earlier.isExpanded}
-            onChange={earlier.setIsExpanded}
-          />
-        )
     }
   }
 
   return (
-    <List
-      data={rows}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.kind}
-      renderItem={({ item }) => renderRow(item)}
+    <ListWithCollapsedOrders
+      rows={rows}
+      section={earlier}
+      sectionTitle={joinDetails(t("queue.sections.earlier"), earlierCount)}
+      sectionRows={earlierRows}
+      renderRow={renderRow}
       onRefresh={onRefresh}
-      onEndReached={earlier.loadNextPage}
-      ListHeaderComponent={
+      header={
         <View style={styles.header}>
           <NotificationNotice />
           <OtherCompanyNotice

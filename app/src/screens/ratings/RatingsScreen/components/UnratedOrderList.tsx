@@ -1,8 +1,7 @@
 import type { OrderSummary } from "@matula/domain/orders/schemas"
-import { ExpandButton } from "components/controls/ExpandButton"
 import { EmptyState } from "components/feedback/EmptyState"
-import { List } from "components/lists/List"
 import { DateHeading } from "components/orders/DateHeading"
+import { ListWithCollapsedOrders } from "components/orders/ListWithCollapsedOrders"
 import { useCollapsedOrders } from "hooks/useCollapsedOrders"
 import groupBy from "lodash/groupBy"
 import CircleCheck from "lucide-react-native/icons/circle-check"
@@ -14,7 +13,7 @@ import { UnratedOrderRow } from "./UnratedOrderRow"
 
 type Row =
   | { kind: "order"; key: string; order: OrderSummary }
-  | { kind: "date" | "empty" | "olderToggle"; key: string }
+  | { kind: "date" | "empty"; key: string }
 
 type UnratedOrderListProps = {
   recentOrders: OrderSummary[]
@@ -47,12 +46,6 @@ export function UnratedOrderList({
   if (rows.length === 0) {
     rows.push({ kind: "empty", key: "empty" })
   }
-  if (older.orders.length > 0) {
-    rows.push({ kind: "olderToggle", key: "olderToggle" })
-  }
-  if (older.isExpanded) {
-    rows.push(...toRowsByDate(older.orders))
-  }
 
   function renderRow(row: Row): ReactElement {
     switch (row.kind) {
@@ -69,25 +62,17 @@ export function UnratedOrderList({
             message={t("ratings.empty.unrated")}
           />
         )
-      case "olderToggle":
-        return (
-          <ExpandButton
-            label={t("ratings.lists.older")}
-            isExpanded={older.isExpanded}
-            onChange={older.setIsExpanded}
-          />
-        )
     }
   }
 
   return (
-    <List
-      data={rows}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.kind}
-      renderItem={({ item }) => renderRow(item)}
+    <ListWithCollapsedOrders
+      rows={rows}
+      section={older}
+      sectionTitle={t("ratings.lists.older")}
+      sectionRows={toRowsByDate(older.orders)}
+      renderRow={renderRow}
       onRefresh={onRefresh}
-      onEndReached={older.loadNextPage}
     />
   )
 }
