@@ -14,8 +14,8 @@ type ServerSearch = {
   searchText: string | undefined
 }
 
-export function useServerSearch(): ServerSearch {
-  const [value, onChangeText] = useState("")
+export function useServerSearch(initialText = ""): ServerSearch {
+  const [value, onChangeText] = useState(initialText)
   return {
     field: { value, onChangeText, debounceMs: DEBOUNCE_MS },
     searchText: value.trim() || undefined,

@@ -11,6 +11,7 @@ type IconButtonProps = {
   accessibilityLabel: string
   onPress: () => void
   color?: ColorName
+  isDisabled?: boolean
 }
 
 export function IconButton({
@@ -18,12 +19,14 @@ export function IconButton({
   accessibilityLabel,
   onPress,
   color = "primary",
+  isDisabled = false,
 }: IconButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
-      style={styles.button}
+      disabled={isDisabled}
+      style={[styles.button, isDisabled && styles.disabled]}
     >
       <Icon icon={icon} color={color} size={24} />
     </Touchable>
@@ -37,4 +40,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
+  disabled: { opacity: 0.3 },
 })

@@ -59,7 +59,9 @@ export function Notice({
   ]
   const messageRow = (
     <View style={layout.row}>
-      <Icon icon={icon} color={tone} size={ICON_SIZE} />
+      <View style={!onPress && styles.firstLineIcon}>
+        <Icon icon={icon} color={tone} size={ICON_SIZE} />
+      </View>
       <Text
         role={tone === "error" ? "alert" : undefined}
         variant={onPress ? "captionStrong" : "caption"}
@@ -107,6 +109,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
+  firstLineIcon: { alignSelf: "flex-start" },
   button: { minHeight: sizes.touchTarget, justifyContent: "center" },
   actions: {
     flexDirection: "row",

@@ -11,6 +11,8 @@ import { layout } from "styles/layout"
 import { spacing } from "styles/tokens"
 import { joinDetails } from "utils/joinDetails"
 
+import { formatCostLine } from "./formatCostLine"
+
 type CostBreakdownProps = {
   quantities: OrderQuantities
   pricesCents: MealPrices
@@ -29,7 +31,7 @@ export function CostBreakdown({
       {listCostLines(quantities, pricesCents).map((line) => (
         <AmountRow
           key={line.meal}
-          label={`${formatCount(line.quantity, line.meal)} × ${formatCurrency(line.unitPriceCents)}`}
+          label={formatCostLine(line)}
           value={formatCurrency(line.totalCents)}
         />
       ))}

@@ -74,7 +74,11 @@ export function OrderBrowser({
     canClear || Object.keys(fixedFilters).length > 0 ? (
       <NoMatches
         title={t("orders.empty.filteredTitle")}
-        message={t("orders.empty.filteredMessage")}
+        message={
+          canClear
+            ? t("orders.empty.filteredMessage")
+            : t("orders.empty.fixedFilterMessage")
+        }
         onClearFilters={canClear ? clearFilters : undefined}
       />
     ) : (

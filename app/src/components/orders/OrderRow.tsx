@@ -8,6 +8,8 @@ import { useSelectedCompany } from "hooks/useSelectedCompany"
 import { memo, type ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { joinDetails } from "utils/joinDetails"
+import { preventLineBreaks } from "utils/preventLineBreaks"
+import { truncateName } from "utils/truncateName"
 
 import { formatOrderTitle } from "./formatOrderTitle"
 import { OrderStatusChip } from "./OrderStatusChip"
@@ -31,9 +33,9 @@ export const OrderRow = memo(function OrderRow({
     <ListRow
       title={formatOrderTitle(order)}
       subtitle={joinDetails(
-        !hidesFront && hasSeveralCompanies && order.companyName,
-        !hidesFront && order.frontName,
-        formatCount(order.people.length, "person"),
+        !hidesFront && hasSeveralCompanies && truncateName(order.companyName),
+        !hidesFront && truncateName(order.frontName),
+        preventLineBreaks(formatCount(order.people.length, "person")),
         order.requestedTime
       )}
       onPress={() => openOrder(order.id)}

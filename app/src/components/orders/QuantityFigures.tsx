@@ -15,6 +15,7 @@ import { joinDetails } from "utils/joinDetails"
 
 /** The window width that fits "Gelo · 23 garrafões" beside the three meals. */
 const FULL_LABEL_MIN_WIDTH = 360
+const FULL_LABEL_MAX_BOTTLES = 99
 
 type QuantityFiguresProps = {
   quantities: OrderQuantities
@@ -37,8 +38,13 @@ export function QuantityFigures({
 }: QuantityFiguresProps): ReactElement {
   const { t } = useTranslation()
   const { width, fontScale } = useWindowDimensions()
-  const fitsFullLabel = hidesZeros || width / fontScale >= FULL_LABEL_MIN_WIDTH
   const { iceLiters, iceBottles } = quantities
+  const mealFigures = listMealFigures(quantities)
+  const hidesMeal = hidesZeros && mealFigures.some(({ value }) => value === 0)
+  const fitsFullLabel =
+    hidesMeal ||
+    (width / fontScale >= FULL_LABEL_MIN_WIDTH &&
+      iceBottles <= FULL_LABEL_MAX_BOTTLES)
   const iceFigure =
     iceLiters > 0
       ? {
@@ -50,18 +56,27 @@ export function QuantityFigures({
         }
       : { value: 0, label: t("orders.ice") }
 
+  const figures = [...mealFigures, iceFigure]
+  if (hidesZeros) {
+    return <Figures figures={figures.filter(({ value }) => value !== 0)} />
+  }
+
   const iceStyle = fitsFullLabel ? styles.ice : styles.narrowIce
   const columnStyles = [styles.coffee, styles.meal, styles.meal, iceStyle]
-  const figures = [...listMealFigures(quantities), iceFigure]
-    .map((figure, index) => ({ ...figure, style: columnStyles[index] }))
-    .filter(({ value }) => !hidesZeros || value !== 0)
-  return <Figures figures={figures} />
+  return (
+    <Figures
+      figures={figures.map((figure, index) => ({
+        ...figure,
+        style: columnStyles[index],
+      }))}
+    />
+  )
 }
 
 // Each column is as wide as its longest label, so none moves as values change.
 const styles = StyleSheet.create({
   coffee: { minWidth: "14%" },
-  meal: { minWidth: "21.5%" },
+  meal: { minWidth: "21%" },
   ice: { minWidth: "38.5%" },
   narrowIce: { minWidth: "31%" },
 })

@@ -1,10 +1,8 @@
-import { formatCount } from "@matula/domain/format/counts"
 import { formatPeriod } from "@matula/domain/format/dates"
-import { formatCurrency } from "@matula/domain/format/numbers"
 import { UNFINISHED_STATUSES } from "@matula/domain/orders/status"
 import type { StatementLine } from "@matula/domain/reports/schemas"
+import { formatCostLine } from "components/orders/formatCostLine"
 import type { ReactElement } from "react"
-import { preventLineBreaks } from "utils/preventLineBreaks"
 
 import { CostRow } from "./CostRow"
 import { useOpenReportOrders } from "./useOpenReportOrders"
@@ -15,8 +13,7 @@ export function StatementLineRow({
   line: StatementLine
 }): ReactElement {
   const openOrders = useOpenReportOrders()
-  const price = preventLineBreaks(`× ${formatCurrency(line.unitPriceCents)}`)
-  const title = `${formatCount(line.quantity, line.meal)} ${price}`
+  const title = formatCostLine(line)
 
   function openLineOrders(): void {
     openOrders(title, {

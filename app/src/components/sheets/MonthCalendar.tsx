@@ -30,6 +30,9 @@ export function MonthCalendar(selection: CalendarSelection): ReactElement {
   const [monthStart, setMonthStart] = useState(
     getMonthStart(selection.period.endDate)
   )
+  const previousMonthEnd = addCalendarDays(monthStart, -1)
+  const nextMonthStart = getMonthStart(addCalendarDays(monthStart, 31))
+  const { minDate = previousMonthEnd, maxDate = nextMonthStart } = selection
 
   return (
     <View>
@@ -37,9 +40,8 @@ export function MonthCalendar(selection: CalendarSelection): ReactElement {
         <IconButton
           icon={ChevronLeft}
           accessibilityLabel={t("common.calendar.previousMonth")}
-          onPress={() =>
-            setMonthStart(getMonthStart(addCalendarDays(monthStart, -1)))
-          }
+          isDisabled={previousMonthEnd < minDate}
+          onPress={() => setMonthStart(getMonthStart(previousMonthEnd))}
         />
         <Text
           variant="bodyStrong"
@@ -55,9 +57,8 @@ export function MonthCalendar(selection: CalendarSelection): ReactElement {
         <IconButton
           icon={ChevronRight}
           accessibilityLabel={t("common.calendar.nextMonth")}
-          onPress={() =>
-            setMonthStart(getMonthStart(addCalendarDays(monthStart, 31)))
-          }
+          isDisabled={nextMonthStart > maxDate}
+          onPress={() => setMonthStart(nextMonthStart)}
         />
       </View>
       <View aria-hidden style={styles.weekdays}>

@@ -18,6 +18,8 @@ export const orders = {
     others: "Os pedidos aparecem aqui assim que os supervisores os enviam.",
     filteredTitle: "Nenhum pedido encontrado",
     filteredMessage: "Tente outra busca ou outros filtros.",
+    fixedFilterMessage:
+      "Não há pedidos nesta lista agora. Volte para ver os outros.",
   },
   actions: {
     preparing: "Iniciar preparo",
@@ -67,7 +69,7 @@ export const orders = {
     total: "Total: {{total}}",
     note: "Observação: {{note}}",
   },
-  guests: "{{count}} de outra equipe",
+  guests: "{{count, number}} de outra equipe",
   noDialer: "Este aparelho não faz ligações. O telefone é {{phone}}.",
   fromTeam: "Da equipe {{teamName}}",
 } as const

@@ -22,6 +22,8 @@ export const today = {
     "Os preços das refeições ainda não foram definidos. Fale com o seu administrador.",
   noSupplier:
     "Nenhum restaurante recebe os pedidos desta frente. Fale com o seu administrador.",
+  tooManyPeople:
+    "Um pedido pode ter até {{limit, number}} pessoas. Desmarque algumas e faça outro pedido para elas.",
   awaitingPickup_one: "1 retirada aguarda confirmação",
   awaitingPickup_other: "{{count, number}} retiradas aguardam confirmação",
   awaitingManyPickups: "Mais de {{count}} retiradas aguardam confirmação",
@@ -32,6 +34,8 @@ export const today = {
     noPeopleTitle: "Equipe sem funcionários",
     noPeopleMessage:
       "Peça ao administrador para cadastrar as pessoas desta equipe.",
+    noGuestsMessage:
+      "As outras equipes das suas frentes não têm funcionários. Fale com o seu administrador.",
     noMatchTitle: "Ninguém encontrado",
     noMatchMessage: "Confira o nome ou a matrícula.",
   },
@@ -54,6 +58,8 @@ export const today = {
       "{{names}} já tem {{meals}} no pedido nº\u00a0{{orderNumber}} ({{type}}).",
     repeatedMeal_other:
       "{{count, number}} pessoas já têm {{meals}} no pedido nº\u00a0{{orderNumber}} ({{type}}): {{names}}.",
+    moreNames: "mais {{count, number}}",
+    showAllNames: "Ver todos os nomes",
     submit: "Enviar pedido",
   },
   failures: {
@@ -76,7 +82,6 @@ export const today = {
     cancelled: "Este pedido foi cancelado depois do envio.",
     edited_zero:
       "Este pedido já tinha sido enviado. As alterações feitas depois não entraram nele.",
-    pickup: "Retirada: {{date}}, às {{time}}",
     edited_one:
       "Este pedido já tinha sido enviado. 1 pessoa marcada depois ficou em um novo rascunho.",
     edited_other:

@@ -4,6 +4,8 @@ import type { OrderEvent } from "@matula/domain/events/schemas"
 import { formatDate } from "@matula/domain/format/dates"
 import { t } from "i18next"
 import type { LocalNotification } from "platform/Notifications"
+import { joinDetails } from "utils/joinDetails"
+import { truncateName } from "utils/truncateName"
 
 type NotificationKind = "newOrder" | "cancelled" | "rated" | "ready"
 
@@ -74,7 +76,10 @@ export function buildNotification(
     id: buildNotificationId(kind, orderId),
     channel: kind === "newOrder" ? "newOrders" : "updates",
     title: t(`notifications.titles.${kind}`, { orderNumber }),
-    body: `${membership.companyName} · ${formatDate(event.serviceDate)}`,
+    body: joinDetails(
+      truncateName(membership.companyName),
+      formatDate(event.serviceDate)
+    ),
     target: { companyId, orderId },
   }
 }

@@ -3,6 +3,13 @@ import { colors, radii, spacing } from "styles/tokens"
 
 export const styles = StyleSheet.create({
   overview: { gap: spacing.md, paddingTop: spacing.lg },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+  },
   callButton: { alignSelf: "center", marginVertical: -spacing.sm },
   section: { gap: spacing.xs },
   registration: { maxWidth: "35%" },
@@ -25,12 +32,6 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   stepLine: { flex: 1, width: 2, backgroundColor: colors.chipBorder },
-  stepSpacing: { paddingBottom: spacing.sm },
-  stepHeading: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: spacing.sm,
-  },
+  stepSpacing: { paddingBottom: spacing.md },
+  stepHeading: { rowGap: 0 },
 })

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native"
-import { sizes, spacing } from "styles/tokens"
+import { radii, sizes, spacing } from "styles/tokens"
 
 export const styles = StyleSheet.create({
   controls: { gap: spacing.sm, paddingTop: spacing.sm },
@@ -9,6 +9,7 @@ export const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.md,
   },
-  failure: { flexGrow: 0, maxHeight: 124 },
+  detailText: { flex: 1, paddingVertical: spacing.sm },
+  failure: { flexGrow: 0, maxHeight: 124, borderRadius: radii.control },
   timeField: { paddingTop: spacing.md },
 })

@@ -1,3 +1,4 @@
+import { noteSchema } from "@matula/domain/api/fields"
 import type { Order } from "@matula/domain/orders/schemas"
 import { isCancellationReasonRequired } from "@matula/domain/orders/status"
 import { Button } from "components/controls/Button"
@@ -24,7 +25,7 @@ export function CancelOrderButton({ order }: { order: Order }): ReactElement {
 
   async function cancelOrder(): Promise<void> {
     setHasConfirmed(true)
-    if (!isReasonMissing) {
+    if (!isReasonMissing && noteSchema.safeParse(reason).success) {
       await changeStatus("cancelled", reason)
     }
   }

@@ -32,21 +32,21 @@ export function OrderOverview({ order }: { order: Order }): ReactElement {
 
   return (
     <View style={styles.overview}>
-      <View style={styles.section}>
-        <View style={layout.row}>
-          <Text variant="heading" style={layout.fill}>
+      <View style={styles.heading}>
+        <View style={layout.shrink}>
+          <Text variant="heading">
             {isRestaurant ? order.companyName : order.supplierName}
           </Text>
-          <OrderStatusChip status={order.status} />
-        </View>
-        <View style={layout.row}>
-          <Caption style={layout.fill}>
+          <Caption>
             {joinDetails(
               needsCompanyName && order.companyName,
               order.frontName,
               order.teamName
             )}
           </Caption>
+        </View>
+        <View style={layout.row}>
+          <OrderStatusChip status={order.status} />
           <OverdueTag order={order} />
         </View>
       </View>

@@ -39,7 +39,7 @@ export function TimelineStep({
         {!isLast && <View style={styles.stepLine} />}
       </View>
       <View style={[layout.fill, !isLast && styles.stepSpacing]}>
-        <View style={styles.stepHeading}>
+        <View style={[styles.heading, styles.stepHeading]}>
           <Text
             variant="bodyStrong"
             color={state === "upcoming" ? "textSecondary" : "text"}

@@ -100,7 +100,7 @@ it("lists an order's names on request", async () => {
 
   await pressButton("Ver 1 nome")
 
-  expect(screen.getByText("Adriana Conceição Lima")).toBeOnTheScreen()
+  expect(screen.getByText("1. Adriana Conceição Lima")).toBeOnTheScreen()
 })
 
 it("sends the shown status as expectedStatus", async () => {

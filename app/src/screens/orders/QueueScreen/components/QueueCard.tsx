@@ -24,6 +24,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { layout } from "styles/layout"
 import { joinDetails } from "utils/joinDetails"
+import { truncateName } from "utils/truncateName"
 
 import { styles } from "../styles"
 
@@ -52,15 +53,18 @@ export const QueueCard = memo(function QueueCard({
       <Touchable onPress={() => openOrder(order.id)} style={styles.cardHeading}>
         <View style={layout.fill}>
           <Text variant="bodyStrong">
-            {joinDetails(order.frontName, orderTypeLabels[order.type])}
+            {joinDetails(
+              truncateName(order.frontName),
+              orderTypeLabels[order.type]
+            )}
           </Text>
           <Caption>
             {joinDetails(
-              order.companyName,
-              t("orders.number", { orderNumber }),
-              order.teamName
+              truncateName(order.teamName),
+              t("orders.number", { orderNumber })
             )}
           </Caption>
+          <Caption numberOfLines={1}>{order.companyName}</Caption>
         </View>
         <View>
           <Text variant="heading" align="right">
@@ -99,7 +103,9 @@ export const QueueCard = memo(function QueueCard({
       </View>
       {areNamesVisible && (
         <Text>
-          {order.people.map((person) => person.nameSnapshot).join("\n")}
+          {order.people
+            .map((person, index) => `${index + 1}. ${person.nameSnapshot}`)
+            .join("\n")}
         </Text>
       )}
       {nextStatus ? (

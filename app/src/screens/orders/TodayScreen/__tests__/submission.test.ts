@@ -54,12 +54,15 @@ it("sends the people, the typed time and the note, without quantities", async ()
   ])
 })
 
-it("blocks the submit while the typed time is invalid", async () => {
+it.each([
+  ["Horário de retirada", "2530"],
+  ["Observação para o restaurante", "a".repeat(501)],
+])("blocks the submit while %s is invalid", async (label, text) => {
   await renderDraft()
   await pressButton(/Revisar pedido/)
   await pressButton("Alterar")
 
-  await typeText("Horário de retirada", "2530")
+  await typeText(label, text)
 
   expect(screen.getByRole("button", { name: "Enviar pedido" })).toBeDisabled()
 })

@@ -1,9 +1,10 @@
 import { formatList } from "@matula/domain/format/formatList"
 import { Notice } from "components/feedback/Notice"
 import { Footer } from "components/layout/Footer"
-import { useOpenOrderList } from "hooks/useOpenOrderList"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
+
+import { useOrderLink } from "../useOrderLink"
 
 type AllOrderedFooterProps = { companyId: string; orderNumbers: number[] }
 
@@ -13,7 +14,10 @@ export function AllOrderedFooter({
   orderNumbers,
 }: AllOrderedFooterProps): ReactElement {
   const { t } = useTranslation()
-  const openOrderList = useOpenOrderList()
+  const { openOrders } = useOrderLink(t("orders.title"), {
+    companyId: [companyId],
+    orderNumber: orderNumbers,
+  })
   return (
     <Footer>
       <Notice
@@ -22,12 +26,7 @@ export function AllOrderedFooter({
           count: orderNumbers.length,
           orderNumbers: formatList(orderNumbers.map(String)),
         })}
-        onPress={() =>
-          openOrderList(t("orders.title"), {
-            companyId: [companyId],
-            orderNumber: orderNumbers,
-          })
-        }
+        onPress={openOrders}
       />
     </Footer>
   )

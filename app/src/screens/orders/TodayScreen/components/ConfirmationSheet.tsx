@@ -47,7 +47,7 @@ export function ConfirmationSheet({
       <RowContent
         leading={<IconBadge icon={Check} tone="success" />}
         title={order.supplierName}
-        subtitle={t("today.confirmation.pickup", {
+        subtitle={t("orders.summary.pickup", {
           date: formatDateWithWeekday(order.serviceDate),
           time: order.requestedTime,
         })}

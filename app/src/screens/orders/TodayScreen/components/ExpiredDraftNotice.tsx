@@ -14,12 +14,14 @@ type ExpiredDraftNoticeProps = {
   draft: Draft
   description: string
   teamName: string
+  onMoved: (draft: Draft) => void
 }
 
 export function ExpiredDraftNotice({
   draft,
   description,
   teamName,
+  onMoved,
 }: ExpiredDraftNoticeProps): ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
@@ -28,6 +30,7 @@ export function ExpiredDraftNotice({
 
   function moveToToday(): void {
     dispatch(moveDraftToDate(draft, today))
+    onMoved(draft)
     showSuccessToast(
       t("today.unsentDraft.moved", {
         teamName,

@@ -10,20 +10,27 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useListEmployeesInfiniteQuery } from "services/api/employees"
 import type { DraftKey } from "store/drafts/slice"
+import { truncateName } from "utils/truncateName"
 
 import { useReservations } from "../useReservations"
 import { PersonRow } from "./PersonRow"
 
-type GuestSheetProps = { team: Team; draftKey: DraftKey; onClose: () => void }
+type GuestSheetProps = {
+  team: Team
+  draftKey: DraftKey
+  initialSearchText: string
+  onClose: () => void
+}
 
 /** The active employees of the other teams in scope. */
 export function GuestSheet({
   team,
   draftKey,
+  initialSearchText,
   onClose,
 }: GuestSheetProps): ReactElement {
   const { t } = useTranslation()
-  const { field: searchField, searchText } = useServerSearch()
+  const { field: searchField, searchText } = useServerSearch(initialSearchText)
   const query = useListEmployeesInfiniteQuery({
     companyId: [team.companyId],
     excludedTeamId: team.id,
@@ -37,7 +44,9 @@ export function GuestSheet({
     <Sheet
       isFullHeight
       title={t("today.guests.title")}
-      subtitle={t("today.guests.subtitle", { teamName: team.name })}
+      subtitle={t("today.guests.subtitle", {
+        teamName: truncateName(team.name),
+      })}
       footer={<Button label={t("common.done")} onPress={onClose} />}
       onClose={onClose}
     >
@@ -49,7 +58,11 @@ export function GuestSheet({
         emptyState={
           <NoMatches
             title={t("today.empty.noMatchTitle")}
-            message={t("today.empty.noMatchMessage")}
+            message={
+              searchText
+                ? t("today.empty.noMatchMessage")
+                : t("today.empty.noGuestsMessage")
+            }
           />
         }
         renderItem={({ id, fullName, registration, teamId, teamName }) => (

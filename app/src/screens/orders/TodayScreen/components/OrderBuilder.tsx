@@ -15,7 +15,11 @@ import UserPlus from "lucide-react-native/icons/user-plus"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { selectDraft, selectDraftPeople } from "store/drafts/slice"
+import {
+  type DraftKey,
+  selectDraft,
+  selectDraftPeople,
+} from "store/drafts/slice"
 import type { SentOrder } from "store/drafts/submitDraft"
 import { useAppSelector } from "store/hooks"
 import { toOptions } from "utils/toOptions"
@@ -92,11 +96,21 @@ export function OrderBuilder({
     onSent(sentOrder)
   }
 
+  function showMovedDraft({ teamId, type }: DraftKey): void {
+    if (teamId === team.id) {
+      setType(type)
+    }
+  }
+
   const header = (
     <>
       <View style={styles.controls}>
         {!reviewSheet.isOpen && (
-          <UnsentDrafts teams={teams} onSent={handleSent} />
+          <UnsentDrafts
+            teams={teams}
+            onSent={handleSent}
+            onMoved={showMovedDraft}
+          />
         )}
         <PickupNotice />
         <SegmentedControl
@@ -172,6 +186,7 @@ export function OrderBuilder({
         <GuestSheet
           team={team}
           draftKey={draftKey}
+          initialSearchText={searchText}
           onClose={guestSheet.close}
         />
       )}

@@ -10,6 +10,7 @@ import {
 } from "store/drafts/slice"
 import { useAppDispatch, useAppSelector } from "store/hooks"
 import { joinDetails } from "utils/joinDetails"
+import { truncateName } from "utils/truncateName"
 
 import type { Candidate } from "../useCandidates"
 
@@ -44,12 +45,14 @@ export const PersonRow = memo(function PersonRow({
   const subtitle = conflict
     ? joinDetails(
         t("today.alreadyOrdered", { orderNumber: conflict.orderNumber }),
-        conflict.teamName
+        conflict.teamName !== null &&
+          conflict.teamName !== person.teamName &&
+          truncateName(conflict.teamName)
       )
     : joinDetails(
         t("common.registration", { registration: person.registration }),
         relation === "guest" &&
-          t("orders.fromTeam", { teamName: person.teamName }),
+          t("orders.fromTeam", { teamName: truncateName(person.teamName) }),
         relation === "former" && t("today.leftTeam")
       )
   const needsAttention =

@@ -1,32 +1,26 @@
 import { Notice } from "components/feedback/Notice"
 import { useCurrentUser } from "hooks/useCurrentUser"
-import { useOpenOrder } from "hooks/useOpenOrder"
-import { useOpenOrderList } from "hooks/useOpenOrderList"
 import { useSelectedCompany } from "hooks/useSelectedCompany"
 import BellRing from "lucide-react-native/icons/bell-ring"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import {
-  type OrderFilters,
-  useListOrdersInfiniteQuery,
-} from "services/api/orders"
+
+import { useOrderLink } from "../useOrderLink"
 
 /** Counts the supervisor's own orders that are ready and not yet picked up. */
 export function PickupNotice(): ReactElement | null {
   const { t } = useTranslation()
-  const openOrder = useOpenOrder()
-  const openOrderList = useOpenOrderList()
-  const filters: OrderFilters = {
+  const {
+    orderCount: count,
+    hasNextPage,
+    openOrders,
+  } = useOrderLink(t("today.pickupListTitle"), {
     companyId: useSelectedCompany().companyIds,
     createdBy: [useCurrentUser().id],
     status: ["ready"],
-  }
-  const { currentData, hasNextPage } = useListOrdersInfiniteQuery(filters)
-  const orders = currentData?.pages[0]?.items ?? []
-  const [firstOrder] = orders
-  const count = orders.length
+  })
 
-  if (!firstOrder) {
+  if (count === 0) {
     return null
   }
   return (
@@ -38,11 +32,7 @@ export function PickupNotice(): ReactElement | null {
           ? t("today.awaitingManyPickups", { count })
           : t("today.awaitingPickup", { count })
       }
-      onPress={() =>
-        count === 1
-          ? openOrder(firstOrder.id)
-          : openOrderList(t("today.pickupListTitle"), filters)
-      }
+      onPress={openOrders}
     />
   )
 }

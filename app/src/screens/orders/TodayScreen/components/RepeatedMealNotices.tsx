@@ -3,6 +3,7 @@ import { mealLabels, orderTypeLabels } from "@matula/domain/format/labels"
 import type { Meal } from "@matula/domain/orders/enums"
 import type { Reservation } from "@matula/domain/rosters/schemas"
 import { Notice } from "components/feedback/Notice"
+import { useDisclosure } from "hooks/useDisclosure"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import type { Draft } from "store/drafts/slice"
@@ -13,6 +14,8 @@ type RepeatedMealNoticesProps = {
   reservations: Reservation[]
 }
 
+const COLLAPSED_NAME_COUNT = 3
+
 /** Names the people who get one of `meals` through an order of another type. */
 export function RepeatedMealNotices({
   draft,
@@ -20,6 +23,11 @@ export function RepeatedMealNotices({
   reservations,
 }: RepeatedMealNoticesProps): ReactElement[] {
   const { t } = useTranslation()
+  const allNames = useDisclosure()
+  const showAllAction = {
+    label: t("today.reviewSheet.showAllNames"),
+    onPress: allNames.open,
+  }
 
   return reservations.flatMap(
     ({ orderNumber, type, meals: reservedMeals, employeeIds }) => {
@@ -35,16 +43,32 @@ export function RepeatedMealNotices({
       ) {
         return []
       }
+      const hiddenCount = allNames.isOpen
+        ? 0
+        : names.length - COLLAPSED_NAME_COUNT
+      const listedNames =
+        hiddenCount > 0
+          ? [
+              ...names.slice(0, COLLAPSED_NAME_COUNT),
+              t("today.reviewSheet.moreNames", { count: hiddenCount }),
+            ]
+          : names
       const message = t("today.reviewSheet.repeatedMeal", {
         count: names.length,
-        names: formatList(names),
+        names: formatList(listedNames),
         meals: formatList(
           repeatedMeals.map((meal) => mealLabels[meal].toLowerCase())
         ),
         orderNumber,
         type: orderTypeLabels[type],
       })
-      return <Notice key={orderNumber} message={message} />
+      return (
+        <Notice
+          key={orderNumber}
+          message={message}
+          actions={hiddenCount > 0 ? [showAllAction] : []}
+        />
+      )
     }
   )
 }

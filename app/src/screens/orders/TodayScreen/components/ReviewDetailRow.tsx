@@ -27,7 +27,7 @@ export function ReviewDetailRow({
   return (
     <View style={[styles.detailRow, layout.divider]}>
       <Icon icon={icon} color={color} />
-      <View accessible style={layout.fill}>
+      <View accessible style={styles.detailText}>
         <Caption>{label}</Caption>
         <Text variant="bodyStrong" color={color}>
           {value}

@@ -1,3 +1,4 @@
+import { noteSchema } from "@matula/domain/api/fields"
 import { formatCount } from "@matula/domain/format/counts"
 import { formatDateWithWeekday } from "@matula/domain/format/dates"
 import { orderTypeLabels } from "@matula/domain/format/labels"
@@ -13,6 +14,8 @@ import type { Draft } from "store/drafts/slice"
 import type { SentOrder, SubmitFailure } from "store/drafts/submitDraft"
 import { useAppDispatch } from "store/hooks"
 import { joinDetails } from "utils/joinDetails"
+import { preventLineBreaks } from "utils/preventLineBreaks"
+import { truncateName } from "utils/truncateName"
 
 import { estimateOrder } from "../estimateOrder"
 import { useDraftSubmission } from "../useDraftSubmission"
@@ -44,6 +47,7 @@ export function ReviewSheet({
   const [isTimeValid, setIsTimeValid] = useState(true)
   const { sendDraft, isSending } = useDraftSubmission(onSent, setFailure)
   const { quantities, supplier, pricesCents } = estimateOrder(roster, draft)
+  const isNoteValid = noteSchema.safeParse(draft.note).success
 
   function sendOrder(): Promise<void> {
     setFailure(null)
@@ -62,11 +66,11 @@ export function ReviewSheet({
   return (
     <Sheet
       title={t("today.reviewSheet.title", {
-        people: formatCount(draft.people.length, "person"),
+        people: preventLineBreaks(formatCount(draft.people.length, "person")),
       })}
       subtitle={joinDetails(
         orderTypeLabels[draft.type],
-        teamName,
+        truncateName(teamName),
         formatDateWithWeekday(draft.serviceDate)
       )}
       isBusy={isSending}
@@ -74,7 +78,7 @@ export function ReviewSheet({
       footer={
         <SubmitActions
           failure={failure}
-          canSend={supplier !== undefined && isTimeValid}
+          canSend={supplier !== undefined && isTimeValid && isNoteValid}
           isSending={isSending}
           onSend={sendOrder}
           onRemovePeople={removeRefusedPeople}

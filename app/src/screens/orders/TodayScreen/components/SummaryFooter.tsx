@@ -1,4 +1,5 @@
 import { formatCurrency } from "@matula/domain/format/numbers"
+import { MAX_PEOPLE_PER_ORDER } from "@matula/domain/limits"
 import { calculateTotalCents } from "@matula/domain/orders/cost"
 import type { Roster } from "@matula/domain/rosters/schemas"
 import { Button } from "components/controls/Button"
@@ -46,6 +47,13 @@ export function SummaryFooter({
     if (draft.people.length === 0) {
       return (
         <Button isDisabled label={t("today.selectPeople")} onPress={onReview} />
+      )
+    }
+    if (draft.people.length > MAX_PEOPLE_PER_ORDER) {
+      return (
+        <Notice
+          message={t("today.tooManyPeople", { limit: MAX_PEOPLE_PER_ORDER })}
+        />
       )
     }
     const total = formatCurrency(calculateTotalCents(quantities, pricesCents))

@@ -9,8 +9,13 @@ import { useTranslation } from "react-i18next"
 import { useAppDispatch } from "store/hooks"
 import { chooseTeam } from "store/session/slice"
 import { joinDetails } from "utils/joinDetails"
+import { truncateName } from "utils/truncateName"
 
 type TeamSelectorProps = { teams: Team[]; selectedTeam: Team }
+
+function formatTeamLabel(team: Team): string {
+  return joinDetails(truncateName(team.frontName), team.name)
+}
 
 export function TeamSelector({
   teams,
@@ -22,7 +27,7 @@ export function TeamSelector({
   const sheet = useDisclosure()
   const options = teams.map((team) => ({
     value: team.id,
-    label: joinDetails(team.frontName, team.name),
+    label: formatTeamLabel(team),
     description: joinDetails(
       formatCount(team.activeEmployeeCount, "person"),
       team.supervisorUserId === user.id
@@ -34,7 +39,7 @@ export function TeamSelector({
   return (
     <>
       <HeaderSelector
-        label={joinDetails(selectedTeam.frontName, selectedTeam.name)}
+        label={formatTeamLabel(selectedTeam)}
         actionLabel={t("today.switchTeam")}
         onPress={teams.length > 1 ? sheet.open : undefined}
       />

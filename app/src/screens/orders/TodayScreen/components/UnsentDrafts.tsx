@@ -6,10 +6,11 @@ import { useClock } from "hooks/useClock"
 import { useCurrentUser } from "hooks/useCurrentUser"
 import type { ReactElement } from "react"
 import { shallowEqual } from "react-redux"
-import { selectStartedDrafts } from "store/drafts/slice"
+import { type Draft, selectStartedDrafts } from "store/drafts/slice"
 import type { SentOrder } from "store/drafts/submitDraft"
 import { useAppSelector } from "store/hooks"
 import { joinDetails } from "utils/joinDetails"
+import { truncateName } from "utils/truncateName"
 
 import { ExpiredDraftNotice } from "./ExpiredDraftNotice"
 import { UnconfirmedDraftNotice } from "./UnconfirmedDraftNotice"
@@ -17,12 +18,15 @@ import { UnconfirmedDraftNotice } from "./UnconfirmedDraftNotice"
 type UnsentDraftsProps = {
   teams: Team[]
   onSent: (sentOrder: SentOrder) => void
+  /** Called after an expired draft is moved to today. */
+  onMoved: (draft: Draft) => void
 }
 
 /** A notice for each draft that is unconfirmed or whose date has passed. */
 export function UnsentDrafts({
   teams,
   onSent,
+  onMoved,
 }: UnsentDraftsProps): ReactElement[] {
   const { today } = useClock()
   const user = useCurrentUser()
@@ -39,8 +43,9 @@ export function UnsentDrafts({
     if (!team) {
       return []
     }
+    const teamName = truncateName(team.name)
     const description = joinDetails(
-      team.name,
+      teamName,
       orderTypeLabels[draft.type],
       formatDate(draft.serviceDate),
       formatCount(draft.people.length, "person")
@@ -57,7 +62,8 @@ export function UnsentDrafts({
         key={draft.draftId}
         draft={draft}
         description={description}
-        teamName={team.name}
+        teamName={teamName}
+        onMoved={onMoved}
       />
     )
   })
