@@ -32,7 +32,10 @@ export function writeWorkbook(
   if (hiddenSheetName) {
     utils.book_set_sheet_visibility(workbook, hiddenSheetName, 1)
   }
-  return new Uint8Array(write(workbook, { type: "array", bookType }))
+  // Like Excel, keeps text in a table of shared strings, which BIFF5 lacks.
+  return new Uint8Array(
+    write(workbook, { type: "array", bookType, bookSST: bookType !== "biff5" })
+  )
 }
 
 /** A workbook of one sheet. */

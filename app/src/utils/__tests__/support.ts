@@ -1,3 +1,4 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate"
 import { type CellValue, writeRows } from "testing/workbooks"
 
 import { parseEmployeeWorkbook } from "../parseEmployeeWorkbook"
@@ -14,6 +15,16 @@ export const adriana = {
 
 export function parseRows(rows: CellValue[][]) {
   return parseEmployeeWorkbook(writeRows(rows))
+}
+
+/** Rewrites one XML entry of an .xlsx or .ods file. */
+export function editEntry(
+  bytes: Uint8Array,
+  path: string,
+  editXml: (xml: string) => string
+) {
+  const { [path]: content = new Uint8Array(), ...entries } = unzipSync(bytes)
+  return zipSync({ ...entries, [path]: strToU8(editXml(strFromU8(content))) })
 }
 
 export function getProblem(bytes: Uint8Array) {

@@ -5,6 +5,7 @@ import {
   adriana,
   ADRIANA_CELLS,
   CICERO_CELLS,
+  editEntry,
   getProblem,
   parseRows,
 } from "./support"
@@ -180,6 +181,24 @@ describe("sheets", () => {
       expect(parseEmployeeWorkbook(bytes)).toMatchObject([adriana])
     }
   )
+
+  it("that are hidden in an .ods are skipped", () => {
+    const hiddenStyle =
+      '<style:style style:name="ta2" style:family="table"><style:table-properties table:display="false"/></style:style>'
+    const bytes = editEntry(
+      writeWorkbook(twoTables, { bookType: "ods" }),
+      "content.xml",
+      (xml) =>
+        xml
+          .replace("<office:automatic-styles>", `$&${hiddenStyle}`)
+          .replace(
+            '"Demitidos" table:style-name="ta1"',
+            '"Demitidos" table:style-name="ta2"'
+          )
+    )
+
+    expect(parseEmployeeWorkbook(bytes)).toMatchObject([adriana])
+  })
 
   it("are named when several list employees", () => {
     expect(getProblem(writeWorkbook(twoTables))).toEqual({

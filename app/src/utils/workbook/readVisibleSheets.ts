@@ -1,6 +1,5 @@
-import type { CellObject, Range } from "xlsx"
+import type { CellObject, Range, WorkBook } from "xlsx"
 
-import { readWorkbook } from "./readWorkbook"
 import { WorkbookError } from "./WorkbookError"
 
 export type Cell = CellObject & {
@@ -24,8 +23,7 @@ function fillMergedRows(rows: Sheet["rows"], merges: Range[]): void {
   }
 }
 
-export function readVisibleSheets(bytes: Uint8Array): Sheet[] {
-  const workbook = readWorkbook(bytes)
+export function readVisibleSheets(workbook: WorkBook): Sheet[] {
   const visibleNames = workbook.SheetNames.filter(
     (_name, index) => !workbook.Workbook?.Sheets?.[index]?.Hidden
   )

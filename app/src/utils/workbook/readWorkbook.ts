@@ -1,61 +1,49 @@
-import PizZip from "pizzip"
-import { read, set_cptable, type WorkBook } from "xlsx"
-import * as codePages from "xlsx/dist/cpexcel.full"
+import { MAX_IMPORT_ROWS } from "@matula/domain/limits"
+import type { WorkBook } from "xlsx"
 
-import { hasOnlyOversizedSheets } from "./hasOnlyOversizedSheets"
+import { openArchive } from "./archive/openArchive"
 import { requireImportableSize } from "./requireImportableSize"
 import { WorkbookError } from "./WorkbookError"
+import type { WorkbookReader } from "./WorkbookReader"
+import { extractWorkbookStream } from "./xls/extractWorkbookStream"
+import { openXls } from "./xls/openXls"
+
+/** Leaves room for a report's titles, page headers and totals. */
+const HEAD_ROW_COUNT = MAX_IMPORT_ROWS + 1000
 
 /** An .xlsx or .ods file is a ZIP archive. */
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04]
-const XLS_SIGNATURES = [
-  [0xd0, 0xcf, 0x11, 0xe0], // Compound File
-  [0x09, 0x00], // BIFF2, which older payroll systems write
+const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0]
+/** Older payroll systems write an .xls stream without its Compound File. */
+const XLS_STREAM_SIGNATURES = [
+  [0x09, 0x00], // BIFF2
   [0x09, 0x02], // BIFF3
   [0x09, 0x04], // BIFF4
-  [0x09, 0x08], // BIFF5 and BIFF8 without the Compound File
+  [0x09, 0x08], // BIFF5 and BIFF8
 ]
 
 // The library's errors have no codes.
-const ENCRYPTION_PATTERN = /password|ODS Encryption/i
+const ENCRYPTION_PATTERN = /password/i
 const OTHER_DOCUMENT_PATTERN = /find workbook|Unsupported ZIP file/i
-
-// An .xls from before Excel 97 stores its text in a Windows code page.
-set_cptable(codePages)
 
 function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
   return signature.every((byte, index) => bytes[index] === byte)
 }
 
-/** `cellText` formats every cell, unused dates and amounts included, which is slow. */
-function parseBytes(
-  bytes: Uint8Array,
-  { cellText } = { cellText: false }
-): WorkBook {
-  return read(bytes, {
-    dense: true,
-    cellNF: true,
-    cellHTML: false,
-    cellText,
-    // With formulas, one that was saved without its result would read as 0.
-    cellFormula: false,
-  })
-}
-
-function parseArchive(bytes: Uint8Array): WorkBook {
-  // The xlsx library verifies no checksum: on damaged data it returns wrong
-  // text, or never returns.
-  const archive = new PizZip(bytes, { checkCRC32: true })
-  if (hasOnlyOversizedSheets(archive)) {
-    throw new WorkbookError({ code: "too_many_rows" })
+function openWorkbook(bytes: Uint8Array): WorkbookReader {
+  if (hasSignature(bytes, ZIP_SIGNATURE)) {
+    return openArchive(bytes)
   }
-  // The library misses a number format that an .ods cell inherits from its
-  // column, so only the saved text has the leading zeros.
-  const isOds = archive.file("content.xml") !== null
-  return parseBytes(
-    archive.generate({ type: "uint8array", compression: "STORE" }),
-    { cellText: isOds }
-  )
+  if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) {
+    return openXls(extractWorkbookStream(bytes))
+  }
+  if (
+    XLS_STREAM_SIGNATURES.some((signature) => hasSignature(bytes, signature))
+  ) {
+    return openXls(bytes)
+  }
+  // The xlsx library would read any other file as text, guessing its encoding.
+  throw new WorkbookError({ code: "unsupported_format" })
 }
 
 function toWorkbookError(cause: unknown): WorkbookError {
@@ -71,22 +59,25 @@ function toWorkbookError(cause: unknown): WorkbookError {
   return new WorkbookError({ code: "damaged_file" }, { cause })
 }
 
-export function readWorkbook(bytes: Uint8Array): WorkBook {
+/**
+ * Parsing a long sheet blocks the app for seconds. When the file has one,
+ * `checkHead` first receives the top rows of every sheet, and throws to refuse it.
+ */
+export function readWorkbook(
+  bytes: Uint8Array,
+  checkHead: (head: WorkBook) => void
+): WorkBook {
   requireImportableSize(bytes.length)
   if (bytes.length === 0) {
     throw new WorkbookError({ code: "empty_file" })
   }
-  const isZip = hasSignature(bytes, ZIP_SIGNATURE)
-  const isXls = XLS_SIGNATURES.some((signature) =>
-    hasSignature(bytes, signature)
-  )
-  // The xlsx library would read any other file as text, guessing its encoding.
-  if (!isZip && !isXls) {
-    throw new WorkbookError({ code: "unsupported_format" })
-  }
-
   try {
-    return isZip ? parseArchive(bytes) : parseBytes(bytes)
+    const reader = openWorkbook(bytes)
+    const head = reader.parseHead(HEAD_ROW_COUNT)
+    if (head) {
+      checkHead(head)
+    }
+    return reader.parseAll()
   } catch (cause) {
     throw toWorkbookError(cause)
   }
