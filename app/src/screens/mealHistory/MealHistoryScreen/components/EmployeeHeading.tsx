@@ -30,10 +30,12 @@ export function EmployeeHeading({
             active && teamName
           )}
         </Caption>
+        {active === false && (
+          <View style={styles.employeeStatus}>
+            <Tag tone="neutral" icon={Ban} label={t("employees.inactive")} />
+          </View>
+        )}
       </View>
-      {active === false && (
-        <Tag tone="neutral" icon={Ban} label={t("employees.inactive")} />
-      )}
     </View>
   )
 }
