@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native"
-import { toRouteParams } from "screens/orders/FilteredOrdersScreen/routeParams"
+import { toRouteParams } from "navigation/filterRouteParams"
 import type { OrderFilters } from "services/api/orders"
 
 /** Returns a function that opens the orders behind a figure or a row. */

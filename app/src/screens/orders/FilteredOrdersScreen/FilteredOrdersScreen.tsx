@@ -2,10 +2,12 @@ import { formatPeriod } from "@matula/domain/format/dates"
 import type { StaticScreenProps } from "@react-navigation/native"
 import { StackScreen } from "components/layout/StackScreen"
 import { OrderBrowser } from "components/orders/OrderBrowser"
+import {
+  parseRouteParams,
+  type RouteParams,
+} from "navigation/filterRouteParams"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-
-import { parseRouteParams, type RouteParams } from "./routeParams"
 
 export function FilteredOrdersScreen({
   route,

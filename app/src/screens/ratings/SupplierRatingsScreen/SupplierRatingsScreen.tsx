@@ -3,12 +3,12 @@ import type { StaticScreenProps } from "@react-navigation/native"
 import { StackScreen } from "components/layout/StackScreen"
 import { RatingFeed } from "components/ratings/RatingFeed"
 import { useSelectedCompany } from "hooks/useSelectedCompany"
-import type { ReactElement } from "react"
-import { useTranslation } from "react-i18next"
 import {
   parseRouteParams,
   type RouteParams,
-} from "screens/orders/FilteredOrdersScreen/routeParams"
+} from "navigation/filterRouteParams"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
 
 export function SupplierRatingsScreen({
   route: { params = {} },
