@@ -2,5 +2,5 @@ import { StyleSheet } from "react-native"
 
 export const styles = StyleSheet.create({
   // Three columns, which line up from one card to the next.
-  summaryValue: { minWidth: "31%" },
+  summaryValue: { minWidth: "30%" },
 })
