@@ -76,7 +76,7 @@ describe("the list", () => {
     await pressControl("checkbox", "Desativados")
     await pressButton("Aplicar")
     await typeText("Buscar nome ou matrícula", "joao")
-    await advanceTime(300)
+    await advanceTime(400)
 
     const request = api.history.findLast(({ url }) => url === "/employees")
     expect(request?.params).toMatchObject({ active: false, searchText: "joao" })
