@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { View } from "react-native"
 import { type ColorName, colors } from "styles/tokens"
 
@@ -11,7 +11,7 @@ type IconProps = {
 }
 
 /** A decorative icon; its control or text carries the accessibility label. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = "text",
   size = 22,
@@ -22,4 +22,4 @@ export function Icon({
       <Glyph color={colors[color]} size={size} strokeWidth={strokeWidth} />
     </View>
   )
-}
+})

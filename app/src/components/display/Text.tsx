@@ -1,4 +1,4 @@
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -13,7 +13,7 @@ type TextProps = NativeTextProps & {
   "aria-live"?: "polite" | "assertive"
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = "body",
   color = "text",
   align,
@@ -34,4 +34,4 @@ export function Text({
       {...textProps}
     />
   )
-}
+})
