@@ -13,8 +13,9 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 
 // React captures a stack for every element, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 10
-// React times every component, and the preset's mock would record each call.
-performance.now = Date.now
+// React reads this clock to time each component, and to capture the stacks of
+// 10,000 more elements every second. Fake timers replace it for the app's code.
+performance.now = () => 0
 
 setUpTests()
 configure({ asyncUtilTimeout: 5000 })
