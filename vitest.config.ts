@@ -2,16 +2,16 @@ import { defineConfig } from "vitest/config"
 
 export default defineConfig({
   test: {
-    // A worker has up to three pools of 10; PostgreSQL allows 100 connections.
-    maxWorkers: 3,
+    // A worker has up to three pools of 10. PostgreSQL allows 100 connections,
+    // which `npm test` shares with the browser tests.
+    maxWorkers: 2,
+    // No test replaces a module, so a worker loads each module once.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 15_000 } },
     projects: [
-      {
-        extends: true,
-        test: { name: "domain", dir: "domain/src", isolate: false },
-      },
+      { extends: true, test: { name: "domain", dir: "domain/src" } },
       {
         extends: true,
         test: {
@@ -19,7 +19,6 @@ export default defineConfig({
           include: ["server/src/**/*.test.ts"],
           globalSetup: "server/src/testing/globalSetup.ts",
           setupFiles: "server/src/testing/setup.ts",
-          isolate: false,
         },
       },
       { extends: true, test: { name: "dev", dir: "dev/server" } },

@@ -1,5 +1,5 @@
 import { mkdtempSync, rmSync, statSync } from "node:fs"
-import { availableParallelism, tmpdir } from "node:os"
+import { tmpdir } from "node:os"
 import path from "node:path"
 
 import { afterAll, beforeAll, describe, expect, it } from "vitest"
@@ -50,8 +50,6 @@ describe("the Android release bundle", () => {
         "--dev=false",
         "--minify=false",
         "--entry-file=index.js",
-        // On two cores, the default is one worker.
-        `--max-workers=${availableParallelism()}`,
         `--bundle-output=${bundlePath}`,
         `--sourcemap-output=${sourceMapPath}`,
       ],
