@@ -1,7 +1,11 @@
 // Other spellings of a valid request, as HTTP clients and integrations send it.
 import { beforeEach, expect, it } from "vitest"
 
-import { createTestCompany, type TestCompany } from "../testing/fixtures"
+import {
+  createTestCompany,
+  createTestOrder,
+  type TestCompany,
+} from "../testing/fixtures"
 import { server } from "../testing/testServer"
 
 const EXPORT_PATH =
@@ -36,6 +40,24 @@ it.each([
   const { body } = await company.admin.get(equivalentPath)
 
   expect(await company.admin.get(path)).toMatchObject({ statusCode: 200, body })
+})
+
+it("accepts an id in upper case", async () => {
+  const supplierId = company.supplier.id.toUpperCase()
+
+  const order = await createTestOrder(company, { supplierId })
+
+  expect(order.supplierId).toBe(company.supplier.id)
+})
+
+it("stores a repeated front id once", async () => {
+  const { admin, spectator, front } = company
+
+  const response = await admin.patch(`/memberships/${spectator.membershipId}`, {
+    frontIds: [front.id, front.id],
+  })
+
+  expect(response.json().frontIds).toEqual([front.id])
 })
 
 it("stores a numeric registration as text", async () => {

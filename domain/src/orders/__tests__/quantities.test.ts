@@ -48,6 +48,15 @@ it("returns no ice for a type outside iceOrderTypes", () => {
   expect(quantities).toMatchObject({ iceLiters: 0, iceBottles: 0 })
 })
 
+it("returns ice for another type in iceOrderTypes", () => {
+  const quantities = calculateOrderQuantities(7, "lodging", {
+    ...settings,
+    iceOrderTypes: ["lodging"],
+  })
+
+  expect(quantities).toMatchObject({ iceLiters: 10.5, iceBottles: 3 })
+})
+
 it("gives each person one portion of each included meal and no other", () => {
   fc.assert(
     fc.property(

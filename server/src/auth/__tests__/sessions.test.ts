@@ -1,7 +1,9 @@
 import { expect, it } from "vitest"
 
+import { createTestClient } from "../../testing/createTestClient"
 import { createTestCompany, deactivateCompany } from "../../testing/fixtures"
 import { clock, db } from "../../testing/testServer"
+import { createSession } from "../sessions"
 
 const MINUTES_PER_DAY = 24 * 60
 
@@ -29,6 +31,15 @@ it("revokes the session at sign-out", async () => {
   await supervisor.delete("/auth/session")
 
   expect((await supervisor.get("/auth/session")).statusCode).toBe(401)
+})
+
+it("keeps the user's other sessions at sign-out", async () => {
+  const { supervisor } = await createTestCompany()
+  const token = await createSession(db, supervisor.userId, clock.now())
+
+  await createTestClient(token).delete("/auth/session")
+
+  expect((await supervisor.get("/auth/session")).statusCode).toBe(200)
 })
 
 it("does not store the token", async () => {

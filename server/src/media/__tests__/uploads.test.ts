@@ -107,6 +107,17 @@ it.each([
   )
 })
 
+it("stores a transparent pixel as white", async () => {
+  const file = await createImage().ensureAlpha(0).png().toBuffer()
+
+  const { url } = (await uploadAsSupervisor(file)).json()
+
+  const { channels } = await sharp(
+    (await server.inject(url)).rawPayload
+  ).stats()
+  expect(channels.map(({ min }) => min)).toEqual([255, 255, 255])
+})
+
 it("returns 422 for an empty file", async () => {
   const response = await uploadAsSupervisor(Buffer.alloc(0))
 

@@ -40,6 +40,7 @@ it.each([
   ["startDate=2027-01-09", [1]],
   ["endDate=2027-01-08", [3, 2]],
   ["isOverdue=true", [2]],
+  ["isOverdue=false", [1, 3]],
   ["hasRating=true", []],
   ["searchText=JOÃO", [1]],
   ["searchText=ramos joao", [1]],
