@@ -1,4 +1,3 @@
-import type { Front } from "@matula/domain/fronts/schemas"
 import type { Team, TeamUpdate } from "@matula/domain/teams/schemas"
 
 import { type AccessScope, requireMembership } from "../access/scope"
@@ -8,30 +7,8 @@ import { requireUniqueName } from "../database/requireUniqueName"
 import { getFront } from "../fronts/getFront"
 import { ApiError } from "../http/ApiError"
 import { getTeam } from "./getTeam"
-import { isValidSupervisor } from "./isValidSupervisor"
 import { recordTeamChange } from "./recordTeamChange"
-
-/** Refuses a new supervisor who is not valid in `front`; clears the current one. */
-async function resolveSupervisor(
-  transaction: Database,
-  team: Team,
-  front: Front,
-  supervisorUserId: string | null
-): Promise<string | null> {
-  if (
-    !supervisorUserId ||
-    (await isValidSupervisor(transaction, front, supervisorUserId))
-  ) {
-    return supervisorUserId
-  }
-  if (supervisorUserId === team.supervisorUserId) {
-    return null
-  }
-  throw new ApiError("invalid_supervisor", {
-    supervisorUserId,
-    frontName: front.name,
-  })
-}
+import { resolveSupervisor } from "./resolveSupervisor"
 
 export async function updateTeam(
   db: Database,
@@ -62,9 +39,9 @@ export async function updateTeam(
     }
     const supervisorUserId = await resolveSupervisor(
       transaction,
-      before,
       front,
-      requested.supervisorUserId
+      requested.supervisorUserId,
+      before.supervisorUserId
     )
 
     await transaction
