@@ -50,7 +50,7 @@ export const sizes = {
 } as const
 
 export const shadows = {
-  footer: "0 -2px 8px rgba(23, 23, 26, 0.08)",
+  footer: "0 -6px 8px -4px rgba(23, 23, 26, 0.08)",
   floating: "0 4px 16px rgba(23, 23, 26, 0.2)",
 } as const
 

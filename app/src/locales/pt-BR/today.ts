@@ -43,7 +43,7 @@ export const today = {
     action: "Adicionar pessoa de outra equipe",
     search: "Buscar em outras equipes",
     title: "Outras equipes",
-    subtitle: "O custo fica com a equipe {{teamName}}.",
+    subtitle: "O custo fica com a equipe {{teamName}}",
   },
   reviewSheet: {
     title: "Pedido para {{people}}",

@@ -7,6 +7,7 @@ export const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: spacing.md,
+    rowGap: spacing.sm,
   },
   connection: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   connectionDot: { width: 8, height: 8, borderRadius: radii.pill },

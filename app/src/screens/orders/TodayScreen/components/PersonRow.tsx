@@ -42,26 +42,30 @@ export const PersonRow = memo(function PersonRow({
     )
   }
 
-  const subtitle = conflict
-    ? joinDetails(
-        t("today.alreadyOrdered", { orderNumber: conflict.orderNumber }),
-        conflict.teamName !== null &&
-          conflict.teamName !== person.teamName &&
-          truncateName(conflict.teamName)
-      )
-    : joinDetails(
-        t("common.registration", { registration: person.registration }),
-        relation === "guest" &&
-          t("orders.fromTeam", { teamName: truncateName(person.teamName) }),
-        relation === "former" && t("today.leftTeam")
-      )
+  function describeConflict({ orderNumber, teamName }: Reservation): string {
+    const isOwnTeam = relation === "member" && teamName === person.teamName
+    return joinDetails(
+      t("today.alreadyOrdered", { orderNumber }),
+      !isOwnTeam && teamName && truncateName(teamName)
+    )
+  }
+
+  function describePerson(): string {
+    return joinDetails(
+      t("common.registration", { registration: person.registration }),
+      relation === "guest" &&
+        t("orders.fromTeam", { teamName: truncateName(person.teamName) }),
+      relation === "former" && t("today.leftTeam")
+    )
+  }
+
   const needsAttention =
     isSelected && (conflict !== undefined || relation === "former")
 
   return (
     <SelectionRow
       title={person.fullName}
-      subtitle={subtitle}
+      subtitle={conflict ? describeConflict(conflict) : describePerson()}
       subtitleColor={needsAttention ? "error" : "textSecondary"}
       isChecked={isSelected}
       isLocked={conflict !== undefined && !isSelected}

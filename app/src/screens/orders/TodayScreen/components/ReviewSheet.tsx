@@ -20,7 +20,7 @@ import { truncateName } from "utils/truncateName"
 import { estimateOrder } from "../estimateOrder"
 import { useDraftSubmission } from "../useDraftSubmission"
 import { PickupTimeChoice } from "./PickupTimeChoice"
-import { RepeatedMealNotices } from "./RepeatedMealNotices"
+import { RepeatedMealNotice } from "./RepeatedMealNotice"
 import { SubmitActions } from "./SubmitActions"
 import { SupplierChoice } from "./SupplierChoice"
 
@@ -85,11 +85,16 @@ export function ReviewSheet({
         />
       }
     >
-      <RepeatedMealNotices
-        draft={draft}
-        meals={roster.settings.mealsByType[draft.type]}
-        reservations={reservations}
-      />
+      {reservations
+        .filter(({ type }) => type !== draft.type)
+        .map((reservation) => (
+          <RepeatedMealNotice
+            key={reservation.orderNumber}
+            draft={draft}
+            meals={roster.settings.mealsByType[draft.type]}
+            reservation={reservation}
+          />
+        ))}
       <View>
         <SupplierChoice
           suppliers={roster.suppliers}

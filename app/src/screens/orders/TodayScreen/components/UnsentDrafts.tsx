@@ -10,6 +10,7 @@ import { type Draft, selectStartedDrafts } from "store/drafts/slice"
 import type { SentOrder } from "store/drafts/submitDraft"
 import { useAppSelector } from "store/hooks"
 import { joinDetails } from "utils/joinDetails"
+import { preventLineBreaks } from "utils/preventLineBreaks"
 import { truncateName } from "utils/truncateName"
 
 import { ExpiredDraftNotice } from "./ExpiredDraftNotice"
@@ -48,7 +49,7 @@ export function UnsentDrafts({
       teamName,
       orderTypeLabels[draft.type],
       formatDate(draft.serviceDate),
-      formatCount(draft.people.length, "person")
+      preventLineBreaks(formatCount(draft.people.length, "person"))
     )
     return draft.isUnconfirmed ? (
       <UnconfirmedDraftNotice
