@@ -100,7 +100,7 @@ it("previews the file's rows with a dry run", async () => {
 
   await pickFile()
 
-  expect(await screen.findByText("Novo · Plantio 1")).toBeOnTheScreen()
+  expect(await screen.findByText("Novo · Plantio 1 · 00501")).toBeOnTheScreen()
   expect(listRequestBodies(api, IMPORT_PATH)).toEqual([
     {
       companyId: ids.company,
@@ -134,7 +134,7 @@ it("filters the preview to the rejected rows", async () => {
 it("shows the result when a retry follows a lost response", async () => {
   const { api, pickFile } = await openImport()
   await pickFile()
-  await screen.findByText("Novo · Plantio 1")
+  await screen.findByText("Novo · Plantio 1 · 00501")
   api.onPost(IMPORT_PATH).networkError()
   await pressButton("Importar 2 funcionários")
   expect(screen.getByRole("alert")).toHaveTextContent(
@@ -144,7 +144,7 @@ it("shows the result when a retry follows a lost response", async () => {
 
   await pressButton("Importar 2 funcionários")
 
-  expect(await screen.findByLabelText("Rejeitados: 1")).toBeOnTheScreen()
+  expect(await screen.findByLabelText("Rejeitado: 1")).toBeOnTheScreen()
 })
 
 it("creates a missing team and repeats the dry run", async () => {
@@ -176,6 +176,21 @@ it("asks which sheet to import when several list employees", async () => {
   await pressButton(/Ativos/)
 
   expect(await screen.findByText("Aba Ativos · 3 linhas")).toBeOnTheScreen()
+})
+
+it("does not offer a sheet that is over the row limit", async () => {
+  const { pickFile } = await openImport()
+  const bytes = writeWorkbook({
+    Demitidos: buildSheet([HEADER, ...Array(5001).fill([1])]),
+    Ativos: buildSheet(table),
+  })
+
+  await pickFile({ readBytes: async () => bytes })
+
+  expect(
+    await screen.findByText("5.001 linhas · Passa do limite de 5.000")
+  ).toBeOnTheScreen()
+  expect(screen.queryByRole("button", { name: /Demitidos/ })).toBeNull()
 })
 
 it.each([
@@ -210,7 +225,7 @@ it("keeps the preview when the picker is closed", async () => {
 
   await pressButton("Trocar de planilha")
 
-  expect(screen.getByText("Novo · Plantio 1")).toBeOnTheScreen()
+  expect(screen.getByText("Novo · Plantio 1 · 00501")).toBeOnTheScreen()
 })
 
 it("shares the template workbook", async () => {

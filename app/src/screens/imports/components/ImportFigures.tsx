@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next"
 type ImportFiguresProps = { counts: ImportCounts; rejectedLabel: string }
 
 export function ImportFigures({
-  counts,
+  counts: { createdCount, updatedCount, rejectedCount },
   rejectedLabel,
 }: ImportFiguresProps): ReactElement {
   const { t } = useTranslation()
@@ -15,9 +15,15 @@ export function ImportFigures({
     <Card>
       <Figures
         figures={[
-          { label: t("imports.counts.created"), value: counts.createdCount },
-          { label: t("imports.counts.updated"), value: counts.updatedCount },
-          { label: rejectedLabel, value: counts.rejectedCount, color: "error" },
+          {
+            label: t("imports.counts.created", { count: createdCount }),
+            value: createdCount,
+          },
+          {
+            label: t("imports.counts.updated", { count: updatedCount }),
+            value: updatedCount,
+          },
+          { label: rejectedLabel, value: rejectedCount, color: "error" },
         ]}
       />
     </Card>

@@ -23,7 +23,7 @@ const outcomeIcons = {
 function describeAcceptedRow(row: AcceptedRow): string {
   const { employee, fullName, teamName } = row
   if (!employee) {
-    return joinDetails(t("imports.preview.created"), teamName)
+    return joinDetails(t("imports.preview.created"), teamName, row.registration)
   }
   const changes = [
     employee.fullName !== fullName &&

@@ -6,7 +6,7 @@ const ODS_SHEET_END = "</table:table>"
 const ROW_END_PATTERN = /<\/(\w+:)?(table-)?row>/
 const VALUE_END_PATTERN = /<\/(\w+:)?(v|is|p)>/
 const SHARED_STRING_END_PATTERN = /<\/(\w+:)?si>/
-const SHARED_STRING_INDEX_PATTERN = /t="s"[^>]*>\s*<(?:\w+:)?v>(\d+)/g
+const SHARED_STRING_INDEX_PATTERN = /t=["']s["'][^>]*>\s*<(?:\w+:)?v>(\d+)/g
 
 /** Keeps the elements before the one at `index`, and what follows the last one. */
 function dropElements(xml: string, endTag: string, index: number): string {

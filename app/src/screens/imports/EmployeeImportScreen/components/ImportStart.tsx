@@ -1,8 +1,7 @@
 import { Button } from "components/controls/Button"
 import { Caption } from "components/display/Caption"
 import { SectionTitle } from "components/display/SectionTitle"
-import { ErrorState } from "components/feedback/ErrorState"
-import { Skeleton } from "components/feedback/Skeleton"
+import { SectionContent } from "components/feedback/SectionContent"
 import { Footer } from "components/layout/Footer"
 import { ScrollBody } from "components/layout/ScrollBody"
 import { PagedList } from "components/lists/PagedList"
@@ -46,15 +45,7 @@ export function ImportStart({
         // `PagedList` would hide the header until the past imports arrive.
         <ScrollBody contentStyle={styles.body}>
           {header}
-          {query.error ? (
-            <ErrorState
-              error={query.error}
-              isRetrying={query.isFetching}
-              onRetry={query.refetch}
-            />
-          ) : (
-            <Skeleton rowCount={2} />
-          )}
+          <SectionContent query={query}>{() => null}</SectionContent>
         </ScrollBody>
       )}
       <Footer>

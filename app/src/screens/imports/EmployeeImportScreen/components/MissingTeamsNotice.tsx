@@ -1,39 +1,25 @@
-import type { RejectedRow } from "@matula/domain/imports/schemas"
-import { listMissingTeams } from "@matula/domain/imports/teamNames"
 import { useNavigation } from "@react-navigation/native"
 import { Notice } from "components/feedback/Notice"
-import { useDisclosure } from "hooks/useDisclosure"
-import { useSelectedCompany } from "hooks/useSelectedCompany"
 import Network from "lucide-react-native/icons/network"
-import { type ReactElement, useMemo } from "react"
+import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { useListFrontsQuery } from "services/api/fronts"
-
-import { MissingTeamsSheet } from "./MissingTeamsSheet"
 
 type MissingTeamsNoticeProps = {
-  errors: RejectedRow[]
-  onTeamsCreated: () => void
+  teamCount: number
+  hasActiveFront: boolean
+  onCreateTeams: () => void
 }
 
-/** Offers to create the file's unknown teams without leaving the preview. */
+/** Offers to create the file's unknown teams, or the front that they need first. */
 export function MissingTeamsNotice({
-  errors,
-  onTeamsCreated,
-}: MissingTeamsNoticeProps): ReactElement | null {
+  teamCount,
+  hasActiveFront,
+  onCreateTeams,
+}: MissingTeamsNoticeProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const sheet = useDisclosure()
-  const { data: fronts } = useListFrontsQuery({
-    companyId: useSelectedCompany().companyIds,
-  })
-  const missingTeams = useMemo(() => listMissingTeams(errors), [errors])
 
-  if (!fronts || missingTeams.length === 0) {
-    return null
-  }
-  const activeFronts = fronts.filter((front) => front.active)
-  if (activeFronts.length === 0) {
+  if (!hasActiveFront) {
     return (
       <Notice
         icon={Network}
@@ -43,22 +29,10 @@ export function MissingTeamsNotice({
     )
   }
   return (
-    <>
-      <Notice
-        icon={Network}
-        message={t("imports.missingTeams.notice", {
-          count: missingTeams.length,
-        })}
-        onPress={sheet.open}
-      />
-      {sheet.isOpen && (
-        <MissingTeamsSheet
-          missingTeams={missingTeams}
-          fronts={activeFronts}
-          onCreated={onTeamsCreated}
-          onClose={sheet.close}
-        />
-      )}
-    </>
+    <Notice
+      icon={Network}
+      message={t("imports.missingTeams.notice", { count: teamCount })}
+      onPress={onCreateTeams}
+    />
   )
 }

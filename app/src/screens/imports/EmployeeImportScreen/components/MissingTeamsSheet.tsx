@@ -35,6 +35,11 @@ export function MissingTeamsSheet({
   )
   const [hasSubmitted, setHasSubmitted] = useState(false)
   const front = fronts.find(({ id }) => id === frontId)
+  const areAllChecked = names.length === missingTeams.length
+
+  function toggleAll(): void {
+    setNames(areAllChecked ? [] : missingTeams.map((team) => team.name))
+  }
 
   async function submitTeams(): Promise<void> {
     setHasSubmitted(true)
@@ -60,9 +65,13 @@ export function MissingTeamsSheet({
       {missingTeams.length > 1 && (
         <TextButton
           icon={ListChecks}
-          label={t("imports.missingTeams.selectAll")}
-          isDisabled={names.length === missingTeams.length}
-          onPress={() => setNames(missingTeams.map((team) => team.name))}
+          label={
+            areAllChecked
+              ? t("imports.missingTeams.clearAll")
+              : t("imports.missingTeams.selectAll")
+          }
+          isDisabled={isLoading}
+          onPress={toggleAll}
         />
       )}
       <SelectField

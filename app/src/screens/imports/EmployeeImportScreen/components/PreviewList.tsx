@@ -8,12 +8,16 @@ import type {
   ImportPreview,
   RejectedRow,
 } from "@matula/domain/imports/schemas"
+import { listMissingTeams } from "@matula/domain/imports/teamNames"
 import { Chip } from "components/controls/Chip"
 import { List } from "components/lists/List"
+import { useDisclosure } from "hooks/useDisclosure"
+import { useSelectedCompany } from "hooks/useSelectedCompany"
 import sortBy from "lodash/sortBy"
 import { type ReactElement, useMemo, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { useListFrontsQuery } from "services/api/fronts"
 import { layout } from "styles/layout"
 import { joinDetails } from "utils/joinDetails"
 
@@ -21,6 +25,7 @@ import { ImportFigures } from "../../components/ImportFigures"
 import { SpreadsheetRow } from "../../components/SpreadsheetRow"
 import { styles } from "../styles"
 import { MissingTeamsNotice } from "./MissingTeamsNotice"
+import { MissingTeamsSheet } from "./MissingTeamsSheet"
 
 type PreviewListProps = {
   fileCard: ReactElement
@@ -52,11 +57,24 @@ export function PreviewList({
   const { errors, acceptedRows } = preview
   const errorsLabel = t("imports.counts.withErrors")
 
+  const teamsSheet = useDisclosure()
+  const missingTeams = useMemo(() => listMissingTeams(errors), [errors])
+  const { data: fronts } = useListFrontsQuery({
+    companyId: useSelectedCompany().companyIds,
+  })
+  const activeFronts = fronts?.filter((front) => front.active) ?? []
+
   const header = (
     <View style={styles.listHeader}>
       {fileCard}
       <ImportFigures counts={preview} rejectedLabel={errorsLabel} />
-      <MissingTeamsNotice errors={errors} onTeamsCreated={onRefresh} />
+      {fronts && missingTeams.length > 0 && (
+        <MissingTeamsNotice
+          teamCount={missingTeams.length}
+          hasActiveFront={activeFronts.length > 0}
+          onCreateTeams={teamsSheet.open}
+        />
+      )}
       {errors.length > 0 && acceptedRows.length > 0 && (
         <View
           role="radiogroup"
@@ -83,12 +101,22 @@ export function PreviewList({
     </View>
   )
   return (
-    <List
-      data={showsOnlyErrors ? errors : allRows}
-      keyExtractor={(row) => String(row.rowNumber)}
-      renderItem={({ item }) => <SpreadsheetRow row={item} />}
-      ListHeaderComponent={header}
-      onRefresh={onRefresh}
-    />
+    <>
+      <List
+        data={showsOnlyErrors ? errors : allRows}
+        keyExtractor={(row) => String(row.rowNumber)}
+        renderItem={({ item }) => <SpreadsheetRow row={item} />}
+        ListHeaderComponent={header}
+        onRefresh={onRefresh}
+      />
+      {teamsSheet.isOpen && (
+        <MissingTeamsSheet
+          missingTeams={missingTeams}
+          fronts={activeFronts}
+          onCreated={onRefresh}
+          onClose={teamsSheet.close}
+        />
+      )}
+    </>
   )
 }

@@ -3,7 +3,6 @@ import { SectionTitle } from "components/display/SectionTitle"
 import { EmptyState } from "components/feedback/EmptyState"
 import { Footer } from "components/layout/Footer"
 import { ScrollBody } from "components/layout/ScrollBody"
-import { ListRow } from "components/lists/ListRow"
 import FileX from "lucide-react-native/icons/file-x"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
@@ -12,6 +11,7 @@ import { WorkbookError } from "utils/workbook/WorkbookError"
 
 import { describeReadError } from "../describeReadError"
 import { styles } from "../styles"
+import { SheetRow } from "./SheetRow"
 
 type ReadFailureProps = {
   fileCard: ReactElement
@@ -39,13 +39,8 @@ export function ReadFailure({
         {fileCard}
         <SectionTitle title={message} />
         <View>
-          {error.problem.sheets.map(({ name, rowCount }) => (
-            <ListRow
-              key={name}
-              title={name}
-              subtitle={t("imports.rowCount", { count: rowCount })}
-              onPress={() => onSelectSheet(name)}
-            />
+          {error.problem.sheets.map((sheet) => (
+            <SheetRow key={sheet.name} {...sheet} onSelect={onSelectSheet} />
           ))}
         </View>
       </ScrollBody>

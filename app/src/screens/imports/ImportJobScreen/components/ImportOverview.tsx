@@ -29,7 +29,9 @@ export function ImportOverview({ job }: { job: ImportJob }): ReactElement {
       </View>
       <ImportFigures
         counts={job}
-        rejectedLabel={t("imports.counts.rejected")}
+        rejectedLabel={t("imports.counts.rejected", {
+          count: job.rejectedCount,
+        })}
       />
       {job.rejectedCount === 0 ? (
         <Notice tone="success" message={t("imports.result.noRejections")} />
