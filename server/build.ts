@@ -2,9 +2,15 @@ import { build } from "esbuild"
 
 import packageManifest from "./package.json"
 
-// The domain workspace is TypeScript source, so it is bundled with the server.
+const bundledPackages = [
+  // It is TypeScript source.
+  "@matula/domain",
+  // Node would take a fifth of the start-up time to load their 300 modules.
+  "date-fns",
+  "kysely",
+]
 const externalPackages = Object.keys(packageManifest.dependencies).filter(
-  (name) => name !== "@matula/domain"
+  (name) => !bundledPackages.includes(name)
 )
 
 await build({
