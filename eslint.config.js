@@ -1,6 +1,5 @@
 import javascript from "@eslint/js"
 import { defineConfig, globalIgnores } from "eslint/config"
-import reactHooks from "eslint-plugin-react-hooks"
 import importSort from "eslint-plugin-simple-import-sort"
 import globals from "globals"
 import typescript from "typescript-eslint"
@@ -107,7 +106,7 @@ export default defineConfig(
   {
     files: ["**/*.{ts,tsx,mts}"],
     extends: [typescript.configs.recommended],
-    // The rules that need type information are in .oxlintrc.json.
+    // React's rules, and those that need types, are in .oxlintrc.json.
     rules: {
       "@typescript-eslint/explicit-function-return-type": [
         "error",
@@ -130,7 +129,6 @@ export default defineConfig(
   },
   {
     files: ["app/src/**", "dev/app/**"],
-    extends: [reactHooks.configs.flat.recommended],
     rules: {
       "no-restricted-syntax": [
         "error",
