@@ -8,9 +8,14 @@ export function toSearchKey(text: string): string {
     .toLowerCase()
 }
 
+/** The registration 12.345-6 is also typed as 12345-6 or 123456. */
+function removeSeparators(text: string): string {
+  return text.replace(/[.-]/g, "")
+}
+
 /** An apostrophe also separates terms, since "D'Ávila" is typed in several ways. */
 export function splitSearchTerms(searchText: string): string[] {
-  return toSearchKey(searchText)
+  return removeSeparators(toSearchKey(searchText))
     .split(/[ '‘’´`]/)
     .filter(Boolean)
 }
@@ -20,5 +25,5 @@ export function matchesSearchTerms(
   searchKey: string,
   searchTerms: string[]
 ): boolean {
-  return searchTerms.every((term) => searchKey.includes(term))
+  return searchTerms.every((term) => removeSeparators(searchKey).includes(term))
 }

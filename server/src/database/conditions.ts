@@ -40,13 +40,14 @@ export function matchInstantInPeriod(
   )`
 }
 
-/** Matches a search key column that contains every term of `searchText`. */
+/** The SQL form of `matchesSearchTerms`, for a search key column. */
 export function matchSearchText(
   column: ColumnName,
   searchText: string | undefined
 ): Condition {
+  const text = sql`replace(replace(${sql.ref(column)}, '.', ''), '-', '')`
   const termConditions = splitSearchTerms(searchText ?? "").map(
-    (term) => sql<SqlBool>`strpos(${sql.ref(column)}, ${term}) > 0`
+    (term) => sql<SqlBool>`strpos(${text}, ${term}) > 0`
   )
   return expressionBuilder().and(termConditions)
 }

@@ -17,15 +17,15 @@ import { matchOrdersOfEmployees } from "./matchOrdersOfEmployees"
 /** Planning a longer list of ids takes more time than it saves. */
 const MAX_LISTED_EMPLOYEES = 500
 
-/** A whole registration is compared without dots and leading zeros. */
+/** A whole registration is compared without separators and leading zeros. */
 function matchNames(
   table: "employees" | "formerNames",
   companyIds: string[],
   { registration, text }: OrderSearch
 ): Condition {
   const nameCondition = registration
-    ? sql`ltrim(replace(lower(registration), '.', ''), '0')
-        = ltrim(replace(${registration}, '.', ''), '0')`
+    ? sql`ltrim(translate(lower(registration), '.- ', ''), '0')
+        = ltrim(translate(${registration}, '.- ', ''), '0')`
     : matchSearchText(`${table}.searchKey`, text)
   return sql`${matchAny(`${table}.companyId`, companyIds)} AND ${nameCondition}`
 }

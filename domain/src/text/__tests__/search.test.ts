@@ -29,3 +29,12 @@ it.each([
 
   expect(matchesSearchTerms(toSearchKey(name), searchTerms)).toBe(true)
 })
+
+it.each(["12345-6", "123456", "12.345"])(
+  "matches registration 12.345-6 by %s",
+  (searchText) => {
+    const searchTerms = splitSearchTerms(searchText)
+
+    expect(matchesSearchTerms("ana lima 12.345-6", searchTerms)).toBe(true)
+  }
+)

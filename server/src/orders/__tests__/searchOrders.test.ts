@@ -52,6 +52,18 @@ it.each(["nº 1042", "#1042", "1.042", "joao", "0298", "matrícula 298"])(
   }
 )
 
+it.each([
+  ["12.345-6", "12345-6"],
+  ["12.345-6", "123456"],
+  ["123456", "12.345-6"],
+  ["1 234", "1234"],
+])("finds registration %s by %s", async (registration, searchText) => {
+  const { admin, employeeIds } = await createCompanyWithOrders()
+  await admin.patch(`/employees/${employeeIds[9]}`, { registration })
+
+  expect(await searchOrderNumbers(admin, searchText)).toEqual([1043])
+})
+
 it("matches a number both as an order and as a registration", async () => {
   const { admin, employeeIds } = await createCompanyWithOrders()
   await admin.patch(`/employees/${employeeIds[9]}`, { registration: "01.042" })
