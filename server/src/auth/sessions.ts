@@ -51,7 +51,7 @@ const queryUnexpiredSession = prepareQuery((db) =>
           ])
           .whereRef("memberships.userId", "=", "users.id")
           .where("companies.active", "is", true)
-          .orderBy(sql`to_search_key(companies.name)`)
+          .orderBy(sql`to_sort_key(companies.name)`)
       ).as("memberships")
     )
     .where("sessions.tokenHash", "=", sql<string>`$1`)

@@ -31,7 +31,7 @@ async function listActiveTeams(
   const teams = await selectTeams(db, memberships)
     .select((eb) => eb("teams.id", "in", orderingTeamIds).as("hasOrder"))
     .where("teams.active", "=", true)
-    .orderBy("teams.searchKey")
+    .orderBy("teams.sortKey")
     .execute()
   return teams.map((team) => ({
     ...team,

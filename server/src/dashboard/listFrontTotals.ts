@@ -41,7 +41,7 @@ export async function listFrontTotals(
     .selectAll("fronts")
     .select("companies.name as companyName")
     .where(matchFrontsInScope(memberships))
-    .orderBy("fronts.searchKey")
+    .orderBy("fronts.sortKey")
     .orderBy("companies.name")
   const monthCostsQuery = ordersByFront
     .select(sql<number>`sum(orders.total_cents)`.as("value"))

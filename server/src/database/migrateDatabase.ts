@@ -13,6 +13,7 @@ import * as orderReminders from "./migrations/009_order_reminders"
 import * as formerNames from "./migrations/010_former_names"
 import * as accessNotifications from "./migrations/011_access_notifications"
 import * as searchIndexes from "./migrations/012_search_indexes"
+import * as sortKeys from "./migrations/013_sort_keys"
 
 const migrations: Record<string, Migration> = {
   "001_organization": organization,
@@ -27,6 +28,7 @@ const migrations: Record<string, Migration> = {
   "010_former_names": formerNames,
   "011_access_notifications": accessNotifications,
   "012_search_indexes": searchIndexes,
+  "013_sort_keys": sortKeys,
 }
 
 /** Kysely holds an advisory lock, so several processes can start together. */

@@ -16,7 +16,7 @@ export async function requireFronts(
     .select(FRONT_COLUMNS)
     .where("companyId", "=", companyId)
     .where(matchAny("fronts.id", frontIds))
-    .orderBy("searchKey")
+    .orderBy("sortKey")
     .execute()
   const unknownId = frontIds.find(
     (id) => !fronts.some((front) => front.id === id)

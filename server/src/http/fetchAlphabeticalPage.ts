@@ -5,12 +5,18 @@ import * as z from "zod"
 
 import { createPage, decodeCursor } from "./pagination"
 
-type SearchableTable =
-  "fronts" | "teams" | "employees" | "suppliers" | "memberships"
+// People's names have no numbers, so their search key also sorts them.
+const nameColumns = {
+  fronts: "fronts.sortKey",
+  teams: "teams.sortKey",
+  suppliers: "suppliers.sortKey",
+  employees: "employees.searchKey",
+  memberships: "memberships.searchKey",
+}
 
 const sortKeySchema = z.object({
   // PostgreSQL rejects a NUL character in a parameter.
-  searchKey: z.string().refine((key) => !key.includes("\0")),
+  nameKey: z.string().refine((key) => !key.includes("\0")),
   id: idSchema,
   companyId: idSchema,
 })
@@ -25,28 +31,25 @@ export async function fetchAlphabeticalPage<
   Row extends { id: string; companyId: string },
 >(
   query: SelectQueryBuilder<Schema, Table, Row>,
-  tableName: SearchableTable,
+  tableName: keyof typeof nameColumns,
   { cursor, limit }: { cursor?: string; limit: number }
 ): Promise<Page<Row>> {
   const table = sql.table(tableName)
+  const nameKey = sql.ref<string>(nameColumns[tableName])
   const companyTable =
     tableName === "suppliers" ? sql.table("supplierCompanies") : table
-  const sortColumns = sql`${table}.search_key, ${table}.id, ${companyTable}.company_id`
+  const sortColumns = sql`${nameKey}, ${table}.id, ${companyTable}.company_id`
   const key = cursor ? decodeCursor(cursor, sortKeySchema) : null
 
   const rows = await query
-    .select(sql<string>`${table}.search_key`.as("searchKey"))
+    .select(nameKey.as("nameKey"))
     .where(
       key
-        ? sql<boolean>`(${sortColumns}) > (${key.searchKey}, ${key.id}, ${key.companyId})`
+        ? sql<boolean>`(${sortColumns}) > (${key.nameKey}, ${key.id}, ${key.companyId})`
         : sql<boolean>`TRUE`
     )
     .orderBy(sortColumns)
     .limit(limit + 1)
     .execute()
-  return createPage(
-    rows as (Row & { searchKey: string })[],
-    limit,
-    sortKeySchema
-  )
+  return createPage(rows as (Row & { nameKey: string })[], limit, sortKeySchema)
 }

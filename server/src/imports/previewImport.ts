@@ -16,7 +16,7 @@ export async function previewImport(
     .selectFrom("teams")
     .select(["id", "name", "active"])
     .where("companyId", "=", companyId)
-    .orderBy("searchKey")
+    .orderBy("sortKey")
     .execute()
   const employees = await selectEmployees(db, [membership]).execute()
   return planImport(rows, { teams, employees })

@@ -13,6 +13,6 @@ export function listPdfCompanies(
     .selectFrom("companies")
     .select(["name", "taxId"])
     .where("id", "in", companyIds)
-    .orderBy((eb) => eb.fn("to_search_key", ["name"]))
+    .orderBy((eb) => eb.fn("to_sort_key", ["name"]))
     .execute()
 }

@@ -62,8 +62,8 @@ export async function getComplianceReport(
     .innerJoin("suppliers", "suppliers.id", "counts.supplierId")
     .selectAll("counts")
     .select(["companies.name as companyName", "suppliers.name as supplierName"])
-    .orderBy("suppliers.searchKey")
-    .orderBy(sql`to_search_key(companies.name)`)
+    .orderBy("suppliers.sortKey")
+    .orderBy(sql`to_sort_key(companies.name)`)
     .execute()
   return { ...sumCompliance(bySupplier), bySupplier }
 }

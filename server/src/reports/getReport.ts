@@ -35,7 +35,7 @@ const supplierTotalsQuery = sql`
     sum(on_time_order_count) AS on_time_order_count
   FROM team_subtotals JOIN suppliers ON suppliers.id = supplier_id
   GROUP BY suppliers.id
-  ORDER BY total_cents DESC, suppliers.search_key, suppliers.id`
+  ORDER BY total_cents DESC, suppliers.sort_key, suppliers.id`
 
 function selectRecordTotals(
   table: "fronts" | "teams",
@@ -50,7 +50,7 @@ function selectRecordTotals(
       ON records.id = team_subtotals.${sql.ref(idColumn)}
     JOIN companies ON companies.id = records.company_id
     GROUP BY records.id, companies.id
-    ORDER BY total_cents DESC, records.search_key, records.id`
+    ORDER BY total_cents DESC, records.sort_key, records.id`
 }
 
 function selectDayTotals(period: Period): SqlFragment {

@@ -35,7 +35,7 @@ const linesQuery = sql`
   WHERE status <> 'cancelled' AND quantity > 0
   GROUP BY suppliers.id, companies.id, is_picked_up, meal_index, meal, unit_price_cents
   ORDER BY
-    suppliers.search_key, suppliers.id, to_search_key(companies.name), companies.id,
+    suppliers.sort_key, suppliers.id, to_sort_key(companies.name), companies.id,
     is_picked_up DESC, meal_index, start_date, unit_price_cents`
 
 /** One line for each supplier, company, pickup state, meal and unit price. */

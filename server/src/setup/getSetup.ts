@@ -44,8 +44,8 @@ export async function getSetup(
           ])
           .where("fronts.companyId", "=", companyId)
           .where("fronts.active", "=", true)
-          .orderBy("fronts.searchKey")
-          .orderBy("teams.searchKey")
+          .orderBy("fronts.sortKey")
+          .orderBy("teams.sortKey")
       ).as("candidates"),
     ])
     .where("settings.companyId", "=", companyId)

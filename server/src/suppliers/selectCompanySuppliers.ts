@@ -36,6 +36,6 @@ export function selectCompanySuppliers(
         ).as("restaurantUsers"),
       ])
       .where("supplierCompanies.companyId", "=", companyId)
-      .orderBy("suppliers.searchKey")
+      .orderBy("suppliers.sortKey")
   )
 }

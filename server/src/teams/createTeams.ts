@@ -37,7 +37,7 @@ export function createTeams(
     const teamIds = insertedRows.map(({ id }) => id)
     const teams = await selectTeams(transaction, [membership])
       .where(matchAny("teams.id", teamIds))
-      .orderBy("teams.searchKey")
+      .orderBy("teams.sortKey")
       .execute()
     const changes = teams.map((after) =>
       describeTeamChange({ before: null, after })

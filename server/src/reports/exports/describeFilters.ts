@@ -41,7 +41,7 @@ function listSupplierNames(
         eb.exists(orders.where("supplierId", "=", eb.ref("suppliers.id"))),
       ])
     )
-    .orderBy("searchKey")
+    .orderBy("sortKey")
     .execute()
 }
 
@@ -54,10 +54,10 @@ export async function describeFilters(
   const { frontId, teamId, supplierId } = query
   const fronts = selectFronts(db, memberships)
     .where(matchAny("fronts.id", frontId))
-    .orderBy("searchKey")
+    .orderBy("sortKey")
   const teams = selectTeams(db, memberships)
     .where(matchAny("teams.id", teamId))
-    .orderBy("teams.searchKey")
+    .orderBy("teams.sortKey")
 
   return [
     {
