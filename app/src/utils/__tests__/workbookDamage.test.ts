@@ -1,5 +1,6 @@
 import { HEADER, writeRows } from "testing/workbooks"
 
+import { parseEmployeeWorkbook } from "../parseEmployeeWorkbook"
 import { ADRIANA_CELLS, CICERO_CELLS, getProblem } from "./support"
 
 const TABLE = [HEADER, ADRIANA_CELLS, CICERO_CELLS]
@@ -47,6 +48,20 @@ describe("an .xls", () => {
     bytes.fill(0, offset, offset + 6)
 
     expect(getProblem(bytes)).toEqual({ code: "damaged_file" })
+  })
+
+  it("is refused when its allocation table is zeroed", () => {
+    const bytes = writeRows(TABLE, "xls").fill(0, 512, 1024)
+
+    expect(getProblem(bytes)).toEqual({ code: "damaged_file" })
+  })
+
+  it("is read with the empty record that some programs write", () => {
+    const bytes = Buffer.from(writeRows(TABLE, "xls"))
+    // Replaces CalcDelta with an empty record and a DBCell, 12 bytes in all.
+    bytes.write("00000000d7000400", bytes.indexOf("10000800", "hex"), "hex")
+
+    expect(parseEmployeeWorkbook(bytes)).toHaveLength(2)
   })
 
   it("with a FilePass record is password-protected, not damaged", () => {

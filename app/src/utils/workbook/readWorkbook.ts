@@ -23,7 +23,6 @@ const XLS_STREAM_SIGNATURES = [
 ]
 
 // The library's errors have no codes.
-const ENCRYPTION_PATTERN = /password/i
 const OTHER_DOCUMENT_PATTERN = /find workbook|Unsupported ZIP file/i
 
 function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
@@ -49,9 +48,6 @@ function openWorkbook(bytes: Uint8Array): WorkbookReader {
 function toWorkbookError(cause: unknown): WorkbookError {
   if (cause instanceof WorkbookError) {
     return cause
-  }
-  if (ENCRYPTION_PATTERN.test(String(cause))) {
-    return new WorkbookError({ code: "password_protected" }, { cause })
   }
   if (OTHER_DOCUMENT_PATTERN.test(String(cause))) {
     return new WorkbookError({ code: "unsupported_format" }, { cause })

@@ -1,5 +1,8 @@
 import groupBy from "lodash/groupBy"
 
+import { WorkbookError } from "../WorkbookError"
+import { isZeroed } from "./isZeroed"
+
 // An .xls workbook stream is a sequence of records: a 2-byte type, a 2-byte
 // length and the data. BOF and EOF records enclose each sheet.
 const HEADER_LENGTH = 4
@@ -9,6 +12,7 @@ const MAX_TYPE = 0x10ff
 // The record types, as [MS-XLS] names them.
 const BOF_TYPES = new Set([0x0009, 0x0209, 0x0409, 0x0809])
 const EOF = 0x000a
+const FILE_PASS = 0x002f
 const ROW = 0x0208
 const LABEL = 0x0204
 const LABEL_SST = 0x00fd
@@ -29,9 +33,8 @@ const FIXED_DATA_LENGTHS = new Map([
 ])
 
 function isValidHeader(type: number, length: number): boolean {
-  const isZeroed = type === 0 && length === 0
   const maxLength = FIXED_DATA_LENGTHS.get(type) ?? MAX_DATA_LENGTH
-  return !isZeroed && type <= MAX_TYPE && length <= maxLength
+  return type <= MAX_TYPE && length <= maxLength
 }
 
 /**
@@ -39,7 +42,7 @@ function isValidHeader(type: number, length: number): boolean {
  * is broken, where the xlsx library would return the rows that it reached.
  */
 export function listValueOffsets(stream: Uint8Array): number[][] {
-  const view = new DataView(stream.buffer)
+  const view = new DataView(stream.buffer, stream.byteOffset, stream.length)
   const offsetsBySheet: number[][] = []
   let offset = 0
   let depth = 0
@@ -55,11 +58,16 @@ export function listValueOffsets(stream: Uint8Array): number[][] {
       break
     } else if (type === EOF) {
       depth -= 1
+    } else if (type === FILE_PASS) {
+      throw new WorkbookError({ code: "password_protected" })
     } else if (VALUE_TYPES.has(type)) {
       offsetsBySheet.at(-1)?.push(offset)
     }
 
-    if (!isValidHeader(type, length)) {
+    if (
+      !isValidHeader(type, length) ||
+      (type === 0 && isZeroed(stream, offset))
+    ) {
       throw new Error(
         `Invalid record at offset ${offset}: type ${type}, length ${length}`
       )
@@ -82,7 +90,7 @@ export function truncateStream(
   offsetsBySheet: number[][],
   rowCount: number
 ): Uint8Array | null {
-  const head = stream.slice()
+  const head = new Uint8Array(stream)
   const view = new DataView(head.buffer)
   const excessOffsets = offsetsBySheet.flatMap((offsets) => {
     const offsetsByRow = groupBy(offsets, (offset) =>
