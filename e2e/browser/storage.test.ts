@@ -12,6 +12,8 @@ async function openSecondBrowserTab(page: Page) {
   const secondPage = await page.context().newPage()
   await secondPage.goto("/")
   await getVisibleText(secondPage, "0 de 10 presentes").waitFor()
+  // A background tab draws one frame a second, and a tap waits for two frames.
+  await page.bringToFront()
   return secondPage
 }
 
@@ -23,8 +25,10 @@ test("a draft survives another draft's edit in a second browser tab", async ({
   const secondPage = await openSecondBrowserTab(page)
   await selectPeople(page, 2)
 
+  await secondPage.bringToFront()
   await secondPage.getByRole("radio", { name: "Jantar" }).tap()
   await selectPeople(secondPage, 1)
+  await page.bringToFront()
   await page.reload()
 
   await page.getByRole("radio", { name: "Campo" }).tap()
