@@ -233,6 +233,9 @@ test("who changed the price, moved the employee and granted access", async ({
     frontIds: [],
   })
 
+  await expect(page.getByRole("article")).toHaveCount(3)
+  // FlashList draws a new first row at the top, but appends it to the document.
+  await page.reload()
   await expect(page.getByRole("article")).toHaveText([
     /^Fábio Rezende\d\d:\d\dAcesso concedido por Paula Azevedo.*Espectador/,
     /^João Batista Ramos.*por Paula Azevedo.*de Plantio 1\s*para Colheita/,
