@@ -31,7 +31,7 @@ module.exports = {
   setupFilesAfterEnv: ["<rootDir>/src/testing/setup.ts"],
   // React reads these for every element, and a lookup in the sandbox is slow.
   sandboxInjectedGlobals: ["Array", "Error", "Math", "Object"],
-  // `npm test` runs the static checks on the other cores.
+  // `npm test` runs a second group on the other cores.
   maxWorkers: "50%",
   testTimeout: 120_000,
 }
