@@ -4,30 +4,42 @@ import {
   type FlashListRef,
 } from "@shopify/flash-list"
 import { useIsWideLayout } from "hooks/useIsWideLayout"
-import type { ReactElement, Ref } from "react"
+import { type ReactElement, type RefObject, useEffect, useRef } from "react"
 import { StyleSheet } from "react-native"
 import { spacing } from "styles/tokens"
 
 import { useRefreshControl } from "./useRefreshControl"
 
 export type ListProps<Item> = Omit<FlashListProps<Item>, "onRefresh"> & {
-  ref?: Ref<FlashListRef<Item>>
+  ref?: RefObject<FlashListRef<Item> | null>
   /** Enables pull to refresh, which lasts until a returned promise settles. */
   onRefresh?: () => unknown
 }
 
 /** A virtualized list inside the screen gutter. */
 export function List<Item>({
+  ref,
   onRefresh,
   ...listProps
 }: ListProps<Item>): ReactElement {
+  const defaultRef = useRef<FlashListRef<Item>>(null)
+  const listRef = ref ?? defaultRef
   const refreshControl = useRefreshControl(onRefresh)
   const isWideLayout = useIsWideLayout()
+
+  // Moving the tab bar resets a browser's scroll offset without a scroll event,
+  // so the list would keep rendering rows outside the viewport.
+  useEffect(() => {
+    const list = listRef.current
+    list?.scrollToOffset({
+      offset: list.getAbsoluteLastScrollOffset(),
+      animated: false,
+    })
+  }, [listRef, isWideLayout])
+
   return (
     <FlashList
-      // Moving the tab bar resets a browser's scroll offset without a scroll
-      // event, so the list would keep rendering rows outside the viewport.
-      key={String(isWideLayout)}
+      ref={listRef}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       // The default would leave a new first row above the visible area.
