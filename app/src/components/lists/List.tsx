@@ -26,15 +26,17 @@ export function List<Item>({
   const listRef = ref ?? defaultRef
   const refreshControl = useRefreshControl(onRefresh)
   const isWideLayout = useIsWideLayout()
+  const wasWideLayout = useRef(isWideLayout)
 
   // Moving the tab bar resets a browser's scroll offset without a scroll event,
   // so the list would keep rendering rows outside the viewport.
   useEffect(() => {
     const list = listRef.current
-    list?.scrollToOffset({
-      offset: list.getAbsoluteLastScrollOffset(),
-      animated: false,
-    })
+    if (list && isWideLayout !== wasWideLayout.current) {
+      const offset = list.getAbsoluteLastScrollOffset()
+      list.scrollToOffset({ offset, animated: false })
+    }
+    wasWideLayout.current = isWideLayout
   }, [listRef, isWideLayout])
 
   return (
