@@ -1,3 +1,4 @@
+import { openTab } from "../support/actions"
 import { expect, test } from "../support/fixtures"
 
 const WIDE_VIEWPORT = { width: 1280, height: 600 }
@@ -17,4 +18,20 @@ test("a list keeps its scroll position when the tab bar moves", async ({
   await brandName.waitFor({ state: "detached" })
 
   await expect(person).toBeInViewport()
+})
+
+test("a row of filters indicates its overflow until it is scrolled", async ({
+  company,
+  openAppAs,
+}) => {
+  const page = await openAppAs(company.management, {
+    viewport: { width: 320, height: 568 },
+  })
+  await openTab(page, "Relatórios")
+  const indicator = page.getByTestId("overflow-indicator")
+  await expect(indicator).toBeVisible()
+
+  await page.getByRole("button", { name: /^Equipe/ }).scrollIntoViewIfNeeded()
+
+  await expect(indicator).toBeHidden()
 })

@@ -1,9 +1,11 @@
+import { Icon } from "components/display/Icon"
 import { useIsWideLayout } from "hooks/useIsWideLayout"
+import ChevronRight from "lucide-react-native/icons/chevron-right"
 import X from "lucide-react-native/icons/x"
-import type { ReactElement, ReactNode } from "react"
+import { type ReactElement, type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { ScrollView, StyleSheet } from "react-native"
-import { spacing } from "styles/tokens"
+import { ScrollView, StyleSheet, View } from "react-native"
+import { colors, spacing } from "styles/tokens"
 
 import { Chip } from "./Chip"
 
@@ -17,30 +19,66 @@ type ChipRowProps = {
 export function ChipRow({ onClear, children }: ChipRowProps): ReactElement {
   const { t } = useTranslation()
   const isWideLayout = useIsWideLayout()
+  const [visibleWidth, setVisibleWidth] = useState(Infinity)
+  const [contentWidth, setContentWidth] = useState(0)
+  const [isScrolled, setIsScrolled] = useState(false)
+  const hasOverflow = contentWidth - spacing.gutter > visibleWidth
+
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={[styles.content, isWideLayout && styles.wrapping]}
+    <View
+      style={styles.container}
+      onLayout={(event) => setVisibleWidth(event.nativeEvent.layout.width)}
     >
-      {onClear && (
-        <Chip
-          icon={X}
-          color="primary"
-          label={t("common.clear")}
-          onPress={onClear}
-        />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          isWideLayout && styles.wrapping,
+        ]}
+        scrollEventThrottle={100}
+        onContentSizeChange={(width) => setContentWidth(width)}
+        onScroll={(event) =>
+          setIsScrolled(event.nativeEvent.contentOffset.x > 0)
+        }
+      >
+        {onClear && (
+          <Chip
+            icon={X}
+            color="primary"
+            label={t("common.clear")}
+            onPress={onClear}
+          />
+        )}
+        {children}
+      </ScrollView>
+      {/* When the edge falls between two chips, the row would look complete. */}
+      {hasOverflow && !isScrolled && (
+        <View testID="overflow-indicator" style={styles.overflowIndicator}>
+          <Icon
+            icon={ChevronRight}
+            color="textSecondary"
+            size={spacing.gutter}
+          />
+        </View>
       )}
-      {children}
-    </ScrollView>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter },
+  container: { marginHorizontal: -spacing.gutter },
   content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
   // A mouse wheel does not scroll horizontally.
   wrapping: { width: "100%", flexWrap: "wrap" },
+  overflowIndicator: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: "center",
+    backgroundColor: colors.background,
+    pointerEvents: "none",
+  },
 })
